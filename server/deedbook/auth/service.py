@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from deedbook.accounts.models import Account
+from deedbook.accounts.schemas import MAX_DISPLAY_NAME_LENGTH
+from deedbook.auth.identity import Identity
+from deedbook.auth.models import AuthSession
+from deedbook.auth.tokens import decode_session_id
+from deedbook.errors import UnauthorizedError
+from deedbook.services import Services
+
+DEFAULT_DISPLAY_NAME = "Investor"
+
+
+def upsert_account(session: Session, identity: Identity, services: Services) -> Account:
+    """Returns the account of identity.subject. A new account starts its trial."""
+    now = services.clock.get_now()
+    statement = (
+        insert(Account)
+        .values(
+            provider_subject=identity.subject,
+            email=identity.email,
+            display_name=identity.given_name[:MAX_DISPLAY_NAME_LENGTH] or DEFAULT_DISPLAY_NAME,
+            created_at=now,
+            access_until=now + timedelta(days=services.settings.trial_days),
+        )
+        .on_conflict_do_update(index_elements=["provider_subject"], set_={"email": identity.email})
+        .returning(Account)
+    )
+    return session.scalars(statement).one()
+
+
+def authenticate_token(access_token: str, services: Services) -> Account:
+    """Returns a detached snapshot of the token's account. Use lock_account to change it."""
+    session_id = decode_session_id(access_token, "access", services.settings)
+    with services.database.begin() as session:
+        query = select(Account).join(AuthSession).where(AuthSession.id == session_id)
+        account = session.scalar(query)
+    if account is None:
+        raise UnauthorizedError("The access token is revoked")
+    return account

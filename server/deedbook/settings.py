@@ -1,0 +1,32 @@
+from typing import Annotated
+
+from pydantic import Field, SecretStr, StringConstraints, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode
+
+ClientId = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    database_url: str
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    google_client_ids: Annotated[list[ClientId], NoDecode, Field(min_length=1)]
+    access_token_lifetime_seconds: int = 15 * 60
+    refresh_token_lifetime_days: int = 180
+    trial_days: int = 14
+    scheduler_enabled: bool = True
+
+    @field_validator("google_client_ids", mode="before")
+    @classmethod
+    def split_client_ids(cls, value: object) -> object:
+        return value.split(",") if isinstance(value, str) else value
+
+
+def load_settings() -> Settings:
+    """Exits with one line per missing or invalid variable. Values are never printed."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit("\n".join(lines)) from None

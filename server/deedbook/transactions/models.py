@@ -1,0 +1,32 @@
+import datetime
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from deedbook.schemas import Currency
+from deedbook.sync.models import OnDelete, SyncedRow, build_table_args
+
+TransactionKind = Literal["income", "expense"]
+TransactionSource = Literal["manual", "auto_monthly", "booking", "bill"]
+
+
+class Transaction(SyncedRow):
+    __tablename__ = "transactions"
+    __table_args__ = build_table_args(
+        owner_id=("owners", OnDelete.RESTRICT),
+        property_id=("properties", OnDelete.CASCADE),
+    )
+
+    owner_id: Mapped[UUID]
+    property_id: Mapped[UUID | None]
+    date: Mapped[datetime.date]
+    kind: Mapped[TransactionKind]
+    # The key of a built-in category, or the text that the member typed.
+    category: Mapped[str]
+    amount: Mapped[Decimal]
+    currency: Mapped[Currency]
+    note: Mapped[str]
+    source: Mapped[TransactionSource]
+    source_ref: Mapped[UUID | None]

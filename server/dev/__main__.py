@@ -1,0 +1,41 @@
+"""Development entry point: `python -m dev`. Reads DATABASE_URL, HOST and PORT."""
+
+import os
+import signal
+import sys
+from contextlib import nullcontext
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from deedbook.database import connect_database, migrate_database
+from dev.app import create_dev_app
+from dev.databases import create_database, create_scratch_database, get_database_url
+from dev.demo.seed import seed_demo_accounts
+from dev.services import create_dev_services
+
+SCRATCH_HELP = "Use a new database that is dropped on exit, and run jobs only on request."
+
+
+def main(scratch: Annotated[bool, typer.Option(help=SCRATCH_HELP)] = False) -> None:
+    # uvicorn re-raises SIGTERM after shutdown; SystemExit lets the scratch database be dropped.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with create_scratch_database() if scratch else nullcontext(get_database_url()) as database_url:
+        create_database(database_url)
+        engine = connect_database(database_url)
+        migrate_database(engine)
+        services = create_dev_services(engine, scheduler_enabled=not scratch)
+        seed_demo_accounts(services)
+        uvicorn.run(
+            create_dev_app(services),
+            # All interfaces by default, so a phone on the same network can connect.
+            host=os.environ.get("HOST", "127.0.0.1" if scratch else "0.0.0.0"),
+            port=int(os.environ.get("PORT", "8000")),
+            log_level="warning" if scratch else "info",
+            access_log=False,
+            timeout_graceful_shutdown=2,
+        )
+
+
+typer.run(main)

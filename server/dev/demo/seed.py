@@ -1,0 +1,49 @@
+"""The accounts that the dev app's sign-in chooser offers. Dates are relative to today."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from deedbook.accounts.models import Account
+from deedbook.accounts.schemas import ProfileWrite
+from deedbook.accounts.service import update_profile
+from deedbook.auth.service import upsert_account
+from deedbook.services import Services
+from deedbook.sync.transaction import begin_write
+from dev.demo.ledger import seed_ledger
+from dev.demo.portfolio import seed_portfolio
+from dev.stand_ins.token_verifier import build_dev_identity
+
+INVESTOR_EMAIL = "investor@example.com"
+LAPSED_EMAIL = "lapsed@example.com"
+MODERATOR_EMAIL = "moderator@example.com"
+
+
+def seed_demo_accounts(services: Services) -> None:
+    """Creates each demo account that does not exist."""
+    with services.database.begin() as session:
+        existing_emails = set(session.scalars(select(Account.email)))
+    if INVESTOR_EMAIL not in existing_emails:
+        seed_records(services, create_account(services, INVESTOR_EMAIL, access_days=365))
+    if LAPSED_EMAIL not in existing_emails:
+        seed_records(services, create_account(services, LAPSED_EMAIL, access_days=-30))
+    if MODERATOR_EMAIL not in existing_emails:
+        create_account(services, MODERATOR_EMAIL, access_days=365, is_moderator=True)
+
+
+def create_account(
+    services: Services, email: str, *, access_days: int, is_moderator: bool = False
+) -> UUID:
+    with services.database.begin() as session:
+        account = upsert_account(session, build_dev_identity(email), services)
+        update_profile(account, ProfileWrite(country="ZA", time_zone="Africa/Johannesburg"))
+        account.access_until = services.clock.get_now() + timedelta(days=access_days)
+        account.is_moderator = is_moderator
+    return account.id
+
+
+def seed_records(services: Services, account_id: UUID) -> None:
+    with begin_write(services, account_id) as writer:
+        seed_portfolio(writer)
+        seed_ledger(writer)

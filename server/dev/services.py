@@ -1,0 +1,22 @@
+from pydantic import SecretStr
+from sqlalchemy import Engine
+
+from deedbook.services import Services
+from deedbook.settings import Settings
+from dev.stand_ins.clock import AdjustableClock
+from dev.stand_ins.token_verifier import DevTokenVerifier
+
+
+def create_dev_services(engine: Engine, *, scheduler_enabled: bool) -> Services:
+    settings = Settings(
+        database_url=engine.url.render_as_string(hide_password=False),
+        jwt_secret=SecretStr("development-only-secret-for-signing-tokens"),
+        google_client_ids=["development"],
+        scheduler_enabled=scheduler_enabled,
+    )
+    return Services(
+        settings=settings,
+        engine=engine,
+        clock=AdjustableClock(),
+        token_verifier=DevTokenVerifier(),
+    )

@@ -1,0 +1,93 @@
+"""API utilities and record builders that all server tests share."""
+
+from datetime import UTC, datetime, timedelta
+from itertools import count
+from uuid import uuid4
+
+from fastapi.testclient import TestClient
+
+NOW = datetime(2027, 1, 8, 10, tzinfo=UTC)
+
+timestamp_counter = count(1)
+
+
+def issue_timestamp():
+    """Returns a timestamp greater than every one issued before."""
+    return (NOW + timedelta(milliseconds=next(timestamp_counter))).isoformat()
+
+
+def request_tokens(client, email="member@example.com"):
+    return client.post("/auth/google", json={"idToken": f"dev:{email}"}).raise_for_status().json()
+
+
+def sign_in(app, email):
+    client = TestClient(app)
+    client.headers["Authorization"] = f"Bearer {request_tokens(client, email)['accessToken']}"
+    return client
+
+
+def build_record(**fields):
+    return {"id": str(uuid4()), "updatedAt": issue_timestamp()} | fields
+
+
+def build_owner(**fields):
+    return build_record(name="Trust A", kind="trust", taxRatePct="30") | fields
+
+
+def build_property(owner, **fields):
+    return build_record(name="Oak House", ownerId=owner["id"], currentValue="2000000") | fields
+
+
+def build_transaction(property_record, **fields):
+    defaults = build_record(
+        propertyId=property_record["id"],
+        ownerId=property_record["ownerId"],
+        date="2027-01-05",
+        kind="expense",
+        category="repairs",
+        amount="1250.00",
+    )
+    return defaults | fields
+
+
+def create_record(client, path, record):
+    response = client.post(f"/{path}", json=record)
+    assert response.status_code == 200, response.text
+    return response.json()
+
+
+def create_owner(client, **fields):
+    return create_record(client, "owners", build_owner(**fields))
+
+
+def create_property(client, owner, **fields):
+    return create_record(client, "properties", build_property(owner, **fields))
+
+
+def create_transaction(client, property_record, **fields):
+    return create_record(client, "transactions", build_transaction(property_record, **fields))
+
+
+def update_record(client, path, record, **fields):
+    body = record | {"updatedAt": issue_timestamp()} | fields
+    return client.put(f"/{path}/{record['id']}", json=body)
+
+
+def delete_record(client, path, record, updated_at=None):
+    parameters = {"updatedAt": updated_at or issue_timestamp()}
+    return client.delete(f"/{path}/{record['id']}", params=parameters)
+
+
+def pull_page(client, cursor="0"):
+    return client.get("/sync", params={"since": cursor}).raise_for_status().json()
+
+
+def list_live_records(client, collection_name):
+    records = pull_page(client)["changes"][collection_name]
+    return [record for record in records if record["deletedAt"] is None]
+
+
+def get_field_errors(response):
+    """Maps each field name in a 422 response to its error type."""
+    assert response.status_code == 422, response.text
+    return {error["loc"][-1]: error["type"] for error in response.json()["detail"]}

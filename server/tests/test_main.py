@@ -1,0 +1,45 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from deedbook.main import create_production_app
+
+REQUIRED_VARIABLES = {
+    "JWT_SECRET": "s" * 32,
+    "GOOGLE_CLIENT_IDS": "ios-client,android-client",
+}
+
+
+@pytest.fixture(autouse=True)
+def production_environment(monkeypatch, services):
+    monkeypatch.setenv("DATABASE_URL", services.settings.database_url)
+    for name, value in REQUIRED_VARIABLES.items():
+        monkeypatch.setenv(name, value)
+
+
+def test_production_app_refuses_dev_token():
+    client = TestClient(create_production_app())
+
+    response = client.post("/auth/google", json={"idToken": "dev:investor@example.com"})
+
+    assert response.status_code == 401
+
+
+def test_production_app_has_no_dev_route():
+    paths = create_production_app().openapi()["paths"]
+
+    assert [path for path in paths if path.startswith("/dev")] == []
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", *REQUIRED_VARIABLES])
+def test_production_app_exits_without_required_variable(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=name):
+        create_production_app()
+
+
+def test_production_app_exits_with_empty_client_ids(monkeypatch):
+    monkeypatch.setenv("GOOGLE_CLIENT_IDS", "")
+
+    with pytest.raises(SystemExit, match="GOOGLE_CLIENT_IDS"):
+        create_production_app()
