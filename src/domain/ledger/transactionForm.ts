@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import type { IsoDate } from '@/domain/dates/calendar';
+import {
+  definePositiveAmountField,
+  defineRecordDateField,
+  defineRequiredTextField,
+  defineTextField,
+  MAX_NOTE_LENGTH,
+  requireValue,
+  toAmountInput,
+} from '@/domain/forms/fields';
+import { toDecimal } from '@/domain/money/cents';
+import { getOwnerIdOn } from '@/domain/portfolio/ownership';
+import type { Currency, Draft, Property, TransactionKind } from '@/lib/api/types';
+
+type TransactionDraft = Draft<'transactions'>;
+
+/** The property field's value for a transaction that belongs to an owner only. */
+export const NO_PROPERTY = 'none';
+
+export function createTransactionFormSchema(
+  today: IsoDate,
+  propertiesById: ReadonlyMap<string, Property>,
+) {
+  return z
+    .object({
+      kind: z.enum(['income', 'expense']),
+      amount: definePositiveAmountField().transform(toDecimal),
+      category: defineRequiredTextField('Choose a category.'),
+      propertyId: z
+        .string()
+        .refine((id) => id === NO_PROPERTY || propertiesById.has(id), 'Choose a property.'),
+      ownerId: z.string(),
+      date: requireValue(defineRecordDateField(today), 'Choose a date.'),
+      note: defineTextField(MAX_NOTE_LENGTH),
+    })
+    .refine((form) => form.propertyId !== NO_PROPERTY || form.ownerId !== '', {
+      path: ['ownerId'],
+      message: 'Choose whose books this belongs in.',
+    });
+}
+
+export type TransactionFormValues = z.input<ReturnType<typeof createTransactionFormSchema>>;
+export type TransactionFormOutput = z.output<ReturnType<typeof createTransactionFormSchema>>;
+
+/** An expense has no default, because a wrong category would misstate the tax estimate. */
+export function getDefaultCategory(kind: TransactionKind): string {
+  return kind === 'income' ? 'rent' : '';
+}
+
+export function createTransactionDraft(
+  id: string,
+  date: IsoDate,
+  currency: Currency,
+): TransactionDraft {
+  return {
+    id,
+    ownerId: '',
+    propertyId: null,
+    date,
+    kind: 'expense',
+    category: '',
+    amount: '0.00',
+    currency,
+    note: '',
+    source: 'manual',
+    sourceRef: null,
+  };
+}
+
+export function toTransactionFormValues({
+  kind,
+  amount,
+  category,
+  propertyId,
+  ownerId,
+  date,
+  note,
+}: TransactionDraft): TransactionFormValues {
+  return {
+    kind,
+    amount: toAmountInput(amount),
+    category,
+    propertyId: propertyId ?? (ownerId === '' ? '' : NO_PROPERTY),
+    ownerId,
+    date,
+    note,
+  };
+}
+
+/** A transaction of a property takes the property's currency, and its owner on that date. */
+export function assignProperty(
+  transaction: TransactionDraft,
+  property: Property | undefined,
+): TransactionDraft {
+  if (!property) return { ...transaction, propertyId: null };
+  return {
+    ...transaction,
+    propertyId: property.id,
+    ownerId: getOwnerIdOn(property, transaction.date),
+    currency: property.currency,
+  };
+}

@@ -1,0 +1,28 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatePicker } from './datePicker';
+import type { IdentityProvider } from './identityProvider';
+import type { Network } from './network';
+import type { TokenStorage } from './tokenStorage';
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
+>;
+
+/** The services that the sync engine needs. */
+export interface SyncServices {
+  clock: Clock;
+  connectivity: Connectivity;
+  keyValueStorage: KeyValueStorage;
+  network: Network;
+  tokenStorage: TokenStorage;
+}
+
+/** Everything outside the app that an entry point passes to App. */
+export interface Services extends SyncServices {
+  datePicker: DatePicker;
+  generateId: () => string;
+  identityProvider: IdentityProvider;
+}

@@ -1,0 +1,23 @@
+import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+import { reduceRecords } from './recordsSlice';
+import { syncSlice } from './syncSlice';
+import { viewSlice } from './viewSlice';
+
+const rootReducer = combineReducers({
+  records: reduceRecords,
+  sync: syncSlice.reducer,
+  view: viewSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Store<RootState>;
+
+/** Each sign-in gets its own store, so no record can pass from one account to the next. */
+export function createStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // Both development checks traverse every record on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+}

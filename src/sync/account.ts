@@ -1,0 +1,60 @@
+import type { AxiosInstance } from 'axios';
+import { revokeTokens } from '@/lib/api/auth';
+import { createAuthenticatedClient, createPublicClient } from '@/lib/api/client';
+import { getAccountId, TokenSession } from '@/lib/api/tokenSession';
+import type { TokenPair } from '@/lib/api/types';
+import type { SyncServices } from '@/lib/services/types';
+import { createStore, type AppStore } from '@/store/store';
+import { AccountStorage } from './accountStorage';
+import { SyncEngine } from './syncEngine';
+
+/** Everything that exists for as long as one account is signed in. */
+export interface Account {
+  id: string;
+  store: AppStore;
+  storage: AccountStorage;
+  client: AxiosInstance;
+  sync: SyncEngine;
+  /** Stops all activity. The stored records and outbox stay for the account's next sign-in. */
+  close(): Promise<void>;
+  /** Stops all activity, and removes the account's data and tokens from the phone. */
+  signOut(): Promise<void>;
+}
+
+export function openAccount(
+  services: SyncServices,
+  tokens: TokenPair,
+  onRefreshRefused: () => void,
+): Account {
+  const { network, tokenStorage, keyValueStorage, clock } = services;
+  const id = getAccountId(tokens);
+  const requests = new AbortController();
+  const publicClient = createPublicClient(network, requests.signal);
+  const session = new TokenSession(tokens, { publicClient, tokenStorage, clock, onRefreshRefused });
+  const client = createAuthenticatedClient(network, session, requests.signal);
+  const store = createStore();
+  const storage = new AccountStorage(keyValueStorage, id);
+  const sync = new SyncEngine({ services, store, storage, client, session });
+
+  async function stopActivity(): Promise<void> {
+    requests.abort();
+    await sync.stop();
+  }
+
+  async function close(): Promise<void> {
+    await stopActivity();
+    await storage.close();
+  }
+
+  async function signOut(): Promise<void> {
+    await stopActivity();
+    await sync.clearStorage();
+    await storage.close();
+    await tokenStorage.removeTokens();
+    // Signing out works offline. A token that cannot be revoked expires on the server.
+    revokeTokens(createPublicClient(network), tokens).catch(() => undefined);
+  }
+
+  sync.start();
+  return { id, store, storage, client, sync, close, signOut };
+}
