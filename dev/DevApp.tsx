@@ -1,0 +1,14 @@
+import { App } from '@/App';
+import { createDevServices } from './devServices';
+import { AccountChooser } from './standIns/AccountChooser';
+
+const services = createDevServices();
+
+export function DevApp() {
+  return (
+    <>
+      <App services={services} />
+      <AccountChooser />
+    </>
+  );
+}

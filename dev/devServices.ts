@@ -1,0 +1,32 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createDeviceServices } from '@/lib/services/deviceServices';
+import type { Services } from '@/lib/services/types';
+import { testIdentityProvider } from './standIns/AccountChooser';
+import { browserConnectivity } from './standIns/browserConnectivity';
+import { browserDatePicker } from './standIns/browserDatePicker';
+import { browserTokenStorage } from './standIns/browserTokenStorage';
+
+const DEFAULT_API_PORT = '8000';
+
+/** The server runs on the computer that serves the bundle. */
+function createPhoneServices(): Services {
+  const [host] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+  return createDeviceServices(`http://${host}:${DEFAULT_API_PORT}`);
+}
+
+/** Replaces the device modules that a browser lacks. `?apiPort=` selects another local server. */
+function createBrowserServices(): Services {
+  const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? DEFAULT_API_PORT);
+  return {
+    ...createDeviceServices(`http://${location.hostname}:${apiPort}`),
+    connectivity: browserConnectivity,
+    datePicker: browserDatePicker,
+    tokenStorage: browserTokenStorage,
+  };
+}
+
+export function createDevServices(): Services {
+  const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+  return { ...services, identityProvider: testIdentityProvider };
+}

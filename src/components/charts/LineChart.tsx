@@ -1,0 +1,105 @@
+import { Circle, DashPathEffect } from '@shopify/react-native-skia';
+import { Fragment } from 'react';
+import { Area, CartesianChart, Line, useChartPressState } from 'victory-native';
+import type { ColorToken } from '@/constants/theme';
+import { calculateAxisTicks, normalizeToAxis, spaceEvenly } from '@/domain/charts/axis';
+import { usePressedIndex } from '@/hooks/charts/usePressedIndex';
+import { useTheme } from '@/hooks/useTheme';
+import { ChartFrame, HIDDEN_AXES, PLOT_INSET, UNIT_DOMAIN } from './ChartFrame';
+
+const SERIES_KEYS = ['first', 'second', 'third'] as const;
+
+export interface LineSeries {
+  valuesCents: number[];
+  color: ColorToken;
+  style: 'area' | 'line' | 'dashed';
+}
+
+interface LineChartProps {
+  description: string;
+  /** At least two ascending values. */
+  xValues: number[];
+  /** One to three series, each with a value per x. The first carries the marker. */
+  series: LineSeries[];
+  formatXLabel: (x: number) => string;
+  formatTooltip: (index: number) => string;
+  xLabelCount?: number;
+  height?: number;
+  isOnSummary?: boolean;
+}
+
+export function LineChart({
+  xValues,
+  series,
+  formatXLabel,
+  formatTooltip,
+  xLabelCount = 5,
+  height = 120,
+  ...frameProps
+}: LineChartProps) {
+  const { palette } = useTheme();
+  const { state } = useChartPressState({ x: 0, y: { first: 0, second: 0, third: 0 } });
+  const pressedIndex = usePressedIndex(state, xValues.length);
+
+  const lastIndex = xValues.length - 1;
+  const yTicksCents = calculateAxisTicks(series.flatMap(({ valuesCents }) => valuesCents));
+  const data = xValues.map((x, index) => {
+    const [first, second = first, third = first] = series.map(({ valuesCents }) =>
+      normalizeToAxis(valuesCents[index], yTicksCents),
+    );
+    return { x, first, second, third };
+  });
+
+  return (
+    <ChartFrame
+      {...frameProps}
+      height={height}
+      yTicksCents={yTicksCents}
+      xLabels={spaceEvenly(xValues[0], xValues[lastIndex], xLabelCount).map(formatXLabel)}
+      tooltip={pressedIndex === null ? null : formatTooltip(pressedIndex)}
+    >
+      <CartesianChart
+        {...HIDDEN_AXES}
+        data={data}
+        xKey="x"
+        yKeys={[...SERIES_KEYS]}
+        domain={{ y: UNIT_DOMAIN }}
+        padding={{ top: PLOT_INSET, bottom: PLOT_INSET, right: PLOT_INSET }}
+        chartPressState={state}
+        renderOutside={({ points, chartBounds }) => {
+          const marker = points.first.at(pressedIndex ?? lastIndex);
+          return (
+            <>
+              {series.map(({ color, style }, index) => (
+                <Fragment key={index}>
+                  {style === 'area' && (
+                    <Area
+                      points={points[SERIES_KEYS[index]]}
+                      y0={chartBounds.bottom}
+                      color={palette[color]}
+                      opacity={0.16}
+                    />
+                  )}
+                  <Line
+                    points={points[SERIES_KEYS[index]]}
+                    color={palette[color]}
+                    strokeWidth={style === 'dashed' ? 1.5 : 2.5}
+                    strokeJoin="round"
+                  >
+                    {style === 'dashed' && <DashPathEffect intervals={[4, 4]} />}
+                  </Line>
+                </Fragment>
+              ))}
+              {marker && (
+                <Circle cx={marker.x} cy={marker.y ?? 0} r={4} color={palette[series[0].color]} />
+              )}
+            </>
+          );
+        }}
+      >
+        {/* Children are clipped to the plot, which would cut a line that lies on its edge. */}
+        {() => null}
+      </CartesianChart>
+    </ChartFrame>
+  );
+}

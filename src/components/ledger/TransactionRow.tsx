@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { PendingLabel } from '@/components/sync/PendingLabel';
+import { Figure } from '@/components/ui/Figure';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { formatDayAndMonth } from '@/domain/dates/formatDate';
+import { getCategoryLabel } from '@/domain/ledger/categories';
+import { getSignedCents } from '@/domain/ledger/ledger';
+import { formatMoney } from '@/domain/money/formatMoney';
+import { joinDetails } from '@/domain/text';
+import { useCountry } from '@/hooks/account/useProfile';
+import { useIsPending, useRecord } from '@/hooks/records/useRecords';
+import type { Transaction } from '@/lib/api/types';
+import { getCategoryIcon } from './categoryIcons';
+
+const SOURCE_LABELS = { auto_monthly: 'Automatic', booking: 'Booking', bill: 'Bill' };
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+}: {
+  transaction: Transaction;
+}) {
+  const { navigate } = useNavigation();
+  const { vocabulary } = useCountry();
+  const property = useRecord('properties', transaction.propertyId);
+  const owner = useRecord('owners', transaction.ownerId);
+  const isPending = useIsPending(transaction.id);
+  const { category, currency, date, kind, note, source } = transaction;
+  const isIncome = kind === 'income';
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigate('TransactionForm', { draft: transaction })}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
+    >
+      <IconTile icon={getCategoryIcon(category)} tone={isIncome ? 'positive' : 'neutral'} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyMedium" numberOfLines={1} className="flex-1">
+            {getCategoryLabel(category, vocabulary)}
+          </Text>
+          <Figure color={isIncome ? 'positive' : 'foreground'}>
+            {formatMoney(getSignedCents(transaction), currency, {
+              showCents: true,
+              showPlus: true,
+            })}
+          </Figure>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+            {joinDetails(formatDayAndMonth(date), (property ?? owner)?.name, note)}
+          </Text>
+          {isPending && <PendingLabel />}
+          {!isPending && source !== 'manual' && (
+            <Text variant="label" color="muted">
+              {SOURCE_LABELS[source]}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+
+/** What FormScreen and FormSheet need from a form. */
+export interface Editor {
+  hasUnsavedEdits: boolean;
+  isSubmitting: boolean;
+  submitForm: () => Promise<void>;
+  /** Runs action, such as a delete, and closes the form without a prompt if it resolves to true. */
+  closeAfter: (action: () => Promise<boolean>) => Promise<void>;
+}
+
+export type EditorForm<Values extends FieldValues, Output> = UseFormReturn<
+  Values,
+  unknown,
+  Output
+> &
+  Editor;
+
+interface EditorFormOptions<Values, Output> {
+  schema: z.ZodType<Output, Values>;
+  defaultValues: DefaultValues<Values>;
+  /** Resolves to true once the values are saved. */
+  onSave: (output: Output) => Promise<boolean>;
+}
+
+/** The state of a form that is its own route. */
+export function useEditorForm<Values extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSave,
+}: EditorFormOptions<Values, Output>): EditorForm<Values, Output> {
+  const navigation = useNavigation();
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const [isFinished, setIsFinished] = useState(false);
+  // A ref, because a second tap can arrive before the next render.
+  const isBusy = useRef(false);
+
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  async function closeAfter(action: () => Promise<boolean>): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    const isDone = await action();
+    isBusy.current = isDone;
+    setIsFinished(isDone);
+  }
+
+  return {
+    ...form,
+    hasUnsavedEdits: form.formState.isDirty && !isFinished,
+    isSubmitting: form.formState.isSubmitting,
+    submitForm: () => form.handleSubmit((output) => closeAfter(() => onSave(output)))(),
+    closeAfter,
+  };
+}

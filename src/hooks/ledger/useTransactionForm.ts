@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import {
+  assignProperty,
+  createTransactionDraft,
+  createTransactionFormSchema,
+  getDefaultCategory,
+  toTransactionFormValues,
+  type TransactionFormOutput,
+  type TransactionFormValues,
+} from '@/domain/ledger/transactionForm';
+import { isHeld } from '@/domain/portfolio/figures';
+import { buildWrite } from '@/domain/records/writes';
+import { useEditorForm, type EditorForm } from '@/hooks/forms/useEditorForm';
+import { useActiveCurrency } from '@/hooks/records/useActiveCurrency';
+import { useRecord, useRecords, useRecordsById } from '@/hooks/records/useRecords';
+import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import type { Draft } from '@/lib/api/types';
+
+export interface TransactionEditor {
+  form: EditorForm<TransactionFormValues, TransactionFormOutput>;
+  /** The record that the form started from. */
+  draft: Draft<'transactions'>;
+  /** undefined for a new transaction. */
+  deleteTransaction?: () => void;
+}
+
+export function useTransactionForm(
+  initialFields: Partial<Draft<'transactions'>> = {},
+): TransactionEditor {
+  const { generateId } = useServices();
+  const today = useToday();
+  const currency = useActiveCurrency();
+  const propertiesById = useRecordsById('properties');
+  const heldProperties = useRecords('properties').filter(isHeld);
+  const storedTransaction = useRecord('transactions', initialFields.id);
+  const saveWrites = useSaveWrites();
+  const deleteRecord = useDeleteRecord('transactions');
+
+  const [draft] = useState<Draft<'transactions'>>(() => ({
+    ...createTransactionDraft(generateId(), today, currency),
+    category: getDefaultCategory(initialFields.kind ?? 'expense'),
+    propertyId: heldProperties.length === 1 ? heldProperties[0].id : null,
+    ...initialFields,
+  }));
+
+  const form = useEditorForm({
+    schema: createTransactionFormSchema(today, propertiesById),
+    defaultValues: toTransactionFormValues(draft),
+    onSave: (fields) => {
+      const transaction = assignProperty(
+        { ...draft, ...fields },
+        propertiesById.get(fields.propertyId),
+      );
+      return saveWrites([buildWrite('save', 'transactions', transaction)], {
+        message: fields.kind === 'income' ? 'Income saved' : 'Expense saved',
+      });
+    },
+  });
+
+  return {
+    form,
+    draft,
+    deleteTransaction:
+      storedTransaction &&
+      (() => form.closeAfter(() => deleteRecord(storedTransaction, 'Transaction deleted'))),
+  };
+}

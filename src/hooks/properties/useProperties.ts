@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { compareStrings, sortByName } from '@/domain/arrays';
+import { isHeld } from '@/domain/portfolio/figures';
+import { useRecords } from '@/hooks/records/useRecords';
+import type { Property, ValueHistory } from '@/lib/api/types';
+
+/** Returns the properties by name, with sold properties last. */
+export function useProperties(): Property[] {
+  const properties = useRecords('properties');
+  return useMemo(
+    () =>
+      sortByName(properties).sort((left, right) => Number(isHeld(right)) - Number(isHeld(left))),
+    [properties],
+  );
+}
+
+/** Returns a property's valuations, newest first. */
+export function useValuations(propertyId: string): ValueHistory[] {
+  const valuations = useRecords('valueHistories');
+  return useMemo(
+    () =>
+      valuations
+        .filter((valuation) => valuation.propertyId === propertyId)
+        .sort((left, right) => compareStrings(right.date, left.date)),
+    [propertyId, valuations],
+  );
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { countTransactions } from '@/domain/ledger/ledger';
+import { useAppSelector } from '@/hooks/records/useRecords';
+import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
+import { useValuations } from './useProperties';
+
+export function usePropertyTransactionCount(propertyId: string): number {
+  const transactionsByMonth = useAppSelector(selectTransactionsByMonth);
+  return useMemo(
+    () =>
+      countTransactions(
+        transactionsByMonth,
+        (transaction) => transaction.propertyId === propertyId,
+      ),
+    [propertyId, transactionsByMonth],
+  );
+}
+
+/** Returns what deleting the property also deletes. */
+export function usePropertyDependents(propertyId: string): { count: number; noun: string }[] {
+  return [
+    { count: usePropertyTransactionCount(propertyId), noun: 'transaction' },
+    { count: useValuations(propertyId).length, noun: 'valuation' },
+  ].filter(({ count }) => count > 0);
+}

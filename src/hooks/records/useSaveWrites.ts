@@ -1,0 +1,60 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useCallback } from 'react';
+import { buildWrite, type Write } from '@/domain/records/writes';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useShowToast } from '@/hooks/useToast';
+import type { CollectionName, Draft } from '@/lib/api/types';
+
+export const STORAGE_FAILURE_MESSAGE =
+  'Couldn’t save on this phone. Free up some space and try again.';
+
+interface Confirmation {
+  message: string;
+  undoWrites?: Write[];
+}
+
+type SaveWrites = (writes: Write[], confirmation?: Confirmation) => Promise<boolean>;
+
+/** Every edit goes through the returned function. It resolves to false after showing a failure. */
+export function useSaveWrites(): SaveWrites {
+  const { sync } = useAccount();
+  const showToast = useShowToast();
+
+  return useCallback(
+    async (writes, confirmation) => {
+      async function persistWrites(pendingWrites: Write[]): Promise<boolean> {
+        try {
+          await sync.saveWrites(pendingWrites);
+        } catch {
+          showToast({ message: STORAGE_FAILURE_MESSAGE, isError: true });
+          return false;
+        }
+        void impactAsync(ImpactFeedbackStyle.Light);
+        return true;
+      }
+
+      const isSaved = await persistWrites(writes);
+      if (isSaved && confirmation) {
+        const { message, undoWrites } = confirmation;
+        showToast({ message, onUndo: undoWrites && (() => persistWrites(undoWrites)) });
+      }
+      return isSaved;
+    },
+    [sync, showToast],
+  );
+}
+
+/** The returned function deletes a record at once and offers Undo. */
+export function useDeleteRecord<Name extends CollectionName>(
+  collection: Name,
+): (record: Draft<Name>, message: string) => Promise<boolean> {
+  const saveWrites = useSaveWrites();
+  return useCallback(
+    (record, message) =>
+      saveWrites([buildWrite('delete', collection, record)], {
+        message,
+        undoWrites: [buildWrite('save', collection, record)],
+      }),
+    [collection, saveWrites],
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDate } from '@/domain/dates/formatDate';
+import { getCategoryLabel } from '@/domain/ledger/categories';
+import { toCents } from '@/domain/money/cents';
+import { formatAmountInput, formatMoney } from '@/domain/money/formatMoney';
+import type { OutboxEntry } from '@/domain/records/writes';
+import { joinDetails } from '@/domain/text';
+import { useCountry } from '@/hooks/account/useProfile';
+
+export interface EntrySummary {
+  title: string;
+  detail: string;
+  /** Opens the record's form with the entry's values. */
+  openForm?: () => void;
+}
+
+/** Describes a queued or rejected write in the member's words. */
+export function useEntrySummary(entry: OutboxEntry): EntrySummary {
+  const { navigate } = useNavigation();
+  const { vocabulary } = useCountry();
+
+  if (entry.operation === 'updateProfile') return { title: 'Settings', detail: 'Your account' };
+  const { collection, record } = entry;
+  switch (collection) {
+    case 'owners':
+      return {
+        title: record.name,
+        detail: 'Owner',
+        openForm: () => navigate('OwnerForm', { draft: record }),
+      };
+    case 'properties':
+      return {
+        title: record.name,
+        detail: 'Property',
+        openForm: () => navigate('PropertyForm', { draft: record }),
+      };
+    case 'transactions':
+      return {
+        title: getCategoryLabel(record.category, vocabulary),
+        detail: joinDetails(
+          formatMoney(toCents(record.amount), record.currency, { showCents: true }),
+          formatDate(record.date),
+          record.note,
+        ),
+        openForm: () => navigate('TransactionForm', { draft: record }),
+      };
+    case 'valueHistories':
+      return {
+        title: 'Valuation',
+        detail: joinDetails(formatAmountInput(toCents(record.value)), formatDate(record.date)),
+      };
+  }
+}

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+import { createRequiredContext } from './createRequiredContext';
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  onUndo?: () => void;
+}
+
+export const CurrentToastContext = createContext<Toast | null>(null);
+
+export const [ShowToastContext, useShowToast] =
+  createRequiredContext<(toast: Toast | null) => void>('ShowToast');

@@ -1,0 +1,83 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTimeZoneUpdate } from '@/hooks/account/useTimeZoneUpdate';
+import { useTheme } from '@/hooks/useTheme';
+import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
+import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
+import { OwnerFormScreen } from '@/screens/owners/OwnerFormScreen';
+import { OwnersScreen } from '@/screens/owners/OwnersScreen';
+import { PropertyDetailScreen } from '@/screens/properties/PropertyDetailScreen';
+import { PropertyFormScreen } from '@/screens/properties/PropertyFormScreen';
+import { SaleFormScreen } from '@/screens/properties/SaleFormScreen';
+import { ValuationFormScreen } from '@/screens/properties/ValuationFormScreen';
+import { ValueHistoryScreen } from '@/screens/properties/ValueHistoryScreen';
+import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
+import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { RouteLayout } from './RouteLayout';
+import type { RootParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const FULL_SCREEN_FORM_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+};
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+};
+
+function useNavigationTheme(): Theme {
+  const { scheme, palette } = useTheme();
+  return useMemo(() => {
+    const { primary, background, surface, foreground, border, accent } = palette;
+    const colors = {
+      primary,
+      background,
+      card: surface,
+      text: foreground,
+      border,
+      notification: accent,
+    };
+    return { ...(scheme === 'dark' ? DarkTheme : DefaultTheme), colors };
+  }, [palette, scheme]);
+}
+
+export function RootNavigator() {
+  useTimeZoneUpdate();
+
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator
+        initialRouteName="Tabs"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+      >
+        <Stack.Screen name="NotSaved" component={NotSavedScreen} />
+        <Stack.Screen name="Owners" component={OwnersScreen} />
+        <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Transactions" component={TransactionsScreen} />
+        <Stack.Screen name="ValueHistory" component={ValueHistoryScreen} />
+
+        <Stack.Group screenOptions={FULL_SCREEN_FORM_OPTIONS}>
+          <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
+        </Stack.Group>
+
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
+          <Stack.Screen name="SaleForm" component={SaleFormScreen} />
+          <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
+          <Stack.Screen name="ValuationForm" component={ValuationFormScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LedgerSelection } from '@/hooks/ledger/useLedger';
+import type { CollectionName, Draft } from '@/lib/api/types';
+
+/** draft is a whole record to edit, or the fields that a new record starts with. */
+export type FormParams<Name extends CollectionName> = { draft?: Partial<Draft<Name>> } | undefined;
+
+export type AccountingView = 'transactions';
+
+export type TabParams = {
+  Dashboard: undefined;
+  Properties: undefined;
+  Accounting: { view: AccountingView } | undefined;
+  More: undefined;
+};
+
+export type RootParams = {
+  NotSaved: undefined;
+  OwnerForm: FormParams<'owners'>;
+  Owners: undefined;
+  PropertyDetail: { propertyId: string };
+  PropertyForm: FormParams<'properties'>;
+  SaleForm: { propertyId: string };
+  SyncStatus: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  TransactionForm: FormParams<'transactions'>;
+  Transactions: { selection: LedgerSelection };
+  ValuationForm: { propertyId: string; valuation?: Draft<'valueHistories'> };
+  ValueHistory: { propertyId: string };
+};
+
+export type ScreenProps<Route extends keyof RootParams> = NativeStackScreenProps<RootParams, Route>;
+export type TabScreenProps<Route extends keyof TabParams> = BottomTabScreenProps<TabParams, Route>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types useNavigation
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,12 @@
+import type { ComponentType } from 'react';
+import type { AccountingView, TabScreenProps } from '@/navigation/routes';
+import { TransactionsView } from './TransactionsView';
+
+const VIEWS: Record<AccountingView, ComponentType> = {
+  transactions: TransactionsView,
+};
+
+export function AccountingScreen({ route }: TabScreenProps<'Accounting'>) {
+  const SelectedView = VIEWS[route.params?.view ?? 'transactions'];
+  return <SelectedView />;
+}

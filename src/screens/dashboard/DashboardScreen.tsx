@@ -1,0 +1,43 @@
+import { CashFlowCard } from '@/components/dashboard/CashFlowCard';
+import { DebtEquityCard } from '@/components/dashboard/DebtEquityCard';
+import { PortfolioValueCard } from '@/components/dashboard/PortfolioValueCard';
+import { TabScreen } from '@/components/layout/Screen';
+import { ScreenScroll } from '@/components/layout/ScreenContent';
+import { CurrencySwitch } from '@/components/ledger/CurrencySwitch';
+import { OwnerFilter } from '@/components/owners/OwnerFilter';
+import { EmptyPortfolio } from '@/components/properties/EmptyPortfolio';
+import { FirstLoad } from '@/components/sync/FirstLoad';
+import { useDashboard } from '@/hooks/dashboard/useDashboard';
+
+export function DashboardScreen() {
+  const { isLoaded, hasPortfolio, figures, trend, propertyCount, ownerId, selectOwner } =
+    useDashboard();
+
+  return (
+    <TabScreen
+      title="Dashboard"
+      actions={
+        hasPortfolio && (
+          <OwnerFilter emptyLabel="All owners" value={ownerId} onChange={selectOwner} />
+        )
+      }
+    >
+      <ScreenScroll>
+        {!isLoaded && <FirstLoad heights={[230, 120, 170]} />}
+        {isLoaded && !hasPortfolio && <EmptyPortfolio />}
+        {hasPortfolio && (
+          <>
+            <CurrencySwitch />
+            <PortfolioValueCard
+              valueCents={figures.valueCents}
+              propertyCount={propertyCount}
+              trend={trend}
+            />
+            <DebtEquityCard figures={figures} />
+            <CashFlowCard figures={figures} />
+          </>
+        )}
+      </ScreenScroll>
+    </TabScreen>
+  );
+}

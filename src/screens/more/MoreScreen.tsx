@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { SignOutRow } from '@/components/account/SignOutRow';
+import { TabScreen } from '@/components/layout/Screen';
+import { ScreenScroll } from '@/components/layout/ScreenContent';
+import { OwnersMenuRow } from '@/components/owners/OwnersMenuRow';
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
+import { ListCard } from '@/components/ui/Card';
+import { MenuSection } from '@/components/ui/Section';
+
+export function MoreScreen() {
+  const { navigate } = useNavigation();
+
+  return (
+    <TabScreen title="More">
+      <ScreenScroll>
+        <MenuSection title="Your records">
+          <ListCard>
+            <OwnersMenuRow />
+          </ListCard>
+        </MenuSection>
+        <MenuSection title="Account">
+          <ListCard>
+            <SyncStatusRow onPress={() => navigate('SyncStatus')} />
+            <SignOutRow />
+          </ListCard>
+        </MenuSection>
+      </ScreenScroll>
+    </TabScreen>
+  );
+}

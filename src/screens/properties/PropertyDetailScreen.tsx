@@ -1,0 +1,39 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { PropertyArtwork } from '@/components/artwork/PropertyArtwork';
+import { RecordGate } from '@/components/layout/RecordGate';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScroll } from '@/components/layout/ScreenContent';
+import { MonthlyFigures } from '@/components/properties/MonthlyFigures';
+import { OwnerHistory } from '@/components/properties/OwnerHistory';
+import { PropertyLinks } from '@/components/properties/PropertyLinks';
+import { PropertyValueCard } from '@/components/properties/PropertyValueCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { isHeld } from '@/domain/portfolio/figures';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function PropertyDetailScreen({ route, navigation }: ScreenProps<'PropertyDetail'>) {
+  return (
+    <RecordGate collection="properties" id={route.params.propertyId}>
+      {(property) => (
+        <Screen
+          title={property.name}
+          actions={
+            <IconButton
+              icon={Pencil}
+              label="Edit property"
+              onPress={() => navigation.navigate('PropertyForm', { draft: property })}
+            />
+          }
+        >
+          <ScreenScroll>
+            <PropertyArtwork type={property.type} className="h-40 rounded-2xl" />
+            <PropertyValueCard property={property} />
+            {isHeld(property) && <MonthlyFigures property={property} />}
+            <PropertyLinks property={property} />
+            <OwnerHistory property={property} />
+          </ScreenScroll>
+        </Screen>
+      )}
+    </RecordGate>
+  );
+}
