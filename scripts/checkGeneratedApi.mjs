@@ -1,0 +1,16 @@
+// Fails if regenerating the OpenAPI document or the app's API types changes them.
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const GENERATED_PATHS = ['server/openapi.json', 'src/lib/api/schema.generated.ts'];
+
+const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
+execSync('npm run --silent generate:api', { stdio: 'inherit' });
+const stalePaths = GENERATED_PATHS.filter(
+  (path, index) => readFileSync(path, 'utf8') !== previousContents[index],
+);
+
+if (stalePaths.length > 0) {
+  console.error(`Regenerated stale files; commit them: ${stalePaths.join(', ')}`);
+  process.exit(1);
+}

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { MemoryServer } from '@test/support/memoryServer';
+import {
+  chooseRadio,
+  fillFields,
+  openTab,
+  pressButton,
+  renderApp,
+  runAction,
+} from '@test/support/renderApp';
+import { TestPhone } from '@test/support/testPhone';
+
+function renderSignedOut(server: MemoryServer) {
+  const phone = new TestPhone(server);
+  phone.tokens = null;
+  return renderApp(server, { phone });
+}
+
+it('takes a returning member from Sign-in to the Dashboard', async () => {
+  await renderSignedOut(new MemoryServer());
+  await pressButton('Continue with Google');
+  expect(await screen.findByText('Start your portfolio')).toBeOnTheScreen();
+});
+
+it("stores the chosen country's currency and tax year", async () => {
+  const server = new MemoryServer({}, { country: null });
+  await renderApp(server);
+  await chooseRadio(/United Kingdom/);
+  await pressButton('Continue');
+  expect(server.profile).toMatchObject({
+    country: 'GB',
+    currency: 'GBP',
+    taxYearStartMonth: 4,
+    taxYearStartDay: 6,
+  });
+});
+
+it('shows the offline notice on Sign-in', async () => {
+  const phone = await renderSignedOut(new MemoryServer());
+  await runAction(() => phone.setOnline(false));
+  expect(screen.getByText(/Connect to the internet to sign in/)).toBeOnTheScreen();
+});
+
+it('returns to Sign-in when the refresh is refused', async () => {
+  const server = new MemoryServer();
+  const phone = new TestPhone(server);
+  server.expireAccessTokens();
+  server.isRefreshRevoked = true;
+  await renderApp(server, { phone });
+  expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
+});
+
+it('recovers from a failed first download on Retry', async () => {
+  const server = new MemoryServer();
+  server.failureStatus = 503;
+  await renderApp(server);
+  server.failureStatus = null;
+  await pressButton('Retry');
+  expect(await screen.findByText('Start your portfolio')).toBeOnTheScreen();
+});
+
+it('warns about unsent changes before signing out', async () => {
+  const phone = await renderApp(new MemoryServer());
+  await runAction(() => phone.setOnline(false));
+  await openTab('More');
+  await pressButton(/^Owners/);
+  await pressButton('Add owner');
+  await fillFields({ Name: 'Trust A' });
+  await pressButton('Save owner');
+  await pressButton('Back');
+  await pressButton(/^Sign out/);
+  expect(screen.getByText(/loses 1 change/)).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { createTransactionDraft } from '@/domain/ledger/transactionForm';
+import { createOwnerDraft } from '@/domain/portfolio/ownerForm';
+import { createPropertyDraft } from '@/domain/portfolio/propertyForm';
+import type { Owner, Profile, Property, Transaction, ValueHistory } from '@/lib/api/types';
+
+export const TODAY = '2027-01-08';
+export const NOW_MS = new Date(`${TODAY}T12:00:00`).getTime();
+
+export const SYNC_FIELDS = { updatedAt: '2026-01-01T00:00:00.000Z', deletedAt: null, revision: 1 };
+
+export function buildProfile(fields: Partial<Profile> = {}): Profile {
+  return {
+    userId: randomUUID(),
+    email: 'member@example.com',
+    displayName: 'Member',
+    country: 'ZA',
+    currency: 'ZAR',
+    taxYearStartMonth: 3,
+    taxYearStartDay: 1,
+    timeZone: 'Africa/Johannesburg',
+    isModerator: false,
+    subscription: 'active',
+    accessUntil: '2028-01-01T00:00:00Z',
+    ...fields,
+  };
+}
+
+export function buildOwner(fields: Partial<Owner> = {}): Owner {
+  return {
+    ...createOwnerDraft(randomUUID(), NOW_MS),
+    ...SYNC_FIELDS,
+    name: 'Trust A',
+    kind: 'trust',
+    taxRatePct: '30',
+    ...fields,
+  };
+}
+
+export function buildProperty(fields: Partial<Property> = {}): Property {
+  return {
+    ...createPropertyDraft(randomUUID(), 'ZAR'),
+    ...SYNC_FIELDS,
+    name: 'Oak House',
+    ownerId: randomUUID(),
+    currentValue: '2000000.00',
+    ...fields,
+  };
+}
+
+export function buildTransaction(
+  property: Property,
+  fields: Partial<Transaction> = {},
+): Transaction {
+  return {
+    ...createTransactionDraft(randomUUID(), TODAY, property.currency),
+    ...SYNC_FIELDS,
+    propertyId: property.id,
+    ownerId: property.ownerId,
+    category: 'repairs',
+    amount: '1250.00',
+    ...fields,
+  };
+}
+
+export function buildValueHistory(property: Property, date: string, value: string): ValueHistory {
+  return { ...SYNC_FIELDS, id: randomUUID(), propertyId: property.id, date, value };
+}

@@ -1,0 +1,154 @@
+import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { getCollectionPath } from '@/lib/api/records';
+import type { CollectionName, FieldError, Profile, SyncedRecord, TokenPair } from '@/lib/api/types';
+import { COLLECTION_NAMES, mapCollections } from '@/store/collections';
+import { buildProfile, NOW_MS } from './builders';
+
+export type SeedRecords = { [Name in CollectionName]?: SyncedRecord<Name>[] };
+type Reply = [status: number, body?: unknown];
+
+const TOKEN_LIFETIME_SECONDS = 900;
+
+/** An in-memory stand-in for one account on the API, with switches for its failures. */
+export class MemoryServer {
+  nowMs = NOW_MS;
+  epoch = 1;
+  pageSize = 1000;
+  /** Every request is answered with this status. */
+  failureStatus: number | null = null;
+  /** The next request is applied, and its response is lost. */
+  dropsNextResponse = false;
+  isRefreshRevoked = false;
+  validateRecord: (record: SyncedRecord) => FieldError[] = () => [];
+
+  profile: Profile;
+  revision = 0;
+  readonly records = mapCollections(() => new Map<string, SyncedRecord>());
+  /** Each request as "METHOD /path". */
+  readonly requests: string[] = [];
+  /** Further routes, keyed by "METHOD /path". */
+  readonly handlers = new Map<
+    string,
+    (config: InternalAxiosRequestConfig) => Reply | Promise<Reply>
+  >();
+  private readonly accessTokens = new Set<string>();
+  private tokenCount = 0;
+
+  constructor(seed: SeedRecords = {}, profile: Partial<Profile> = {}) {
+    this.profile = buildProfile(profile);
+    for (const collection of COLLECTION_NAMES) {
+      for (const record of seed[collection] ?? []) this.storeRecord(collection, record);
+    }
+  }
+
+  storeRecord(collection: CollectionName, record: SyncedRecord): SyncedRecord {
+    this.revision += 1;
+    const stored = { ...record, revision: this.revision };
+    this.records[collection].set(record.id, stored);
+    return stored;
+  }
+
+  listRecords<Name extends CollectionName>(collection: Name): SyncedRecord<Name>[] {
+    return [...this.records[collection].values()].filter(({ deletedAt }) => !deletedAt);
+  }
+
+  issueTokens(): TokenPair {
+    this.tokenCount += 1;
+    const iat = this.nowMs / 1000;
+    const claims = { sub: this.profile.userId, iat, exp: iat + TOKEN_LIFETIME_SECONDS };
+    const accessToken = `header.${btoa(JSON.stringify(claims))}.${this.tokenCount}`;
+    this.accessTokens.add(`Bearer ${accessToken}`);
+    return { accessToken, refreshToken: 'refresh-token' };
+  }
+
+  expireAccessTokens(): void {
+    this.accessTokens.clear();
+  }
+
+  readonly adapter: AxiosAdapter = async (config) => {
+    const [status, body = null] = await this.routeRequest(config);
+    if (this.dropsNextResponse) {
+      this.dropsNextResponse = false;
+      throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
+    }
+    const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
+    if (status >= 400) throw new AxiosError(`status=${status}`, undefined, config, null, response);
+    return response;
+  };
+
+  private async routeRequest(config: InternalAxiosRequestConfig): Promise<Reply> {
+    const request = `${config.method?.toUpperCase()} ${config.url}`;
+    this.requests.push(request);
+    if (this.failureStatus) return [this.failureStatus];
+    if (request === 'POST /auth/refresh' && this.isRefreshRevoked) return [401];
+    if (request.startsWith('POST /auth/')) return [200, this.issueTokens()];
+    if (!this.accessTokens.has(String(config.headers.Authorization))) return [401];
+
+    const handler = this.handlers.get(request);
+    if (handler) return handler(config);
+    if (request === 'GET /sync') return this.readPage(config.params.since);
+    if (request === 'PUT /profile')
+      return [200, Object.assign(this.profile, JSON.parse(config.data))];
+    return this.routeWrite(config);
+  }
+
+  private routeWrite({ method, url = '', data, params }: InternalAxiosRequestConfig): Reply {
+    const [, path, id] = url.split('/');
+    const collection = COLLECTION_NAMES.find((name) => getCollectionPath(name) === `/${path}`);
+    if (!collection) return [404];
+    if (this.profile.subscription === 'none') return [402];
+    if (method === 'delete') return this.deleteRecord(collection, id, params.updatedAt);
+
+    const body = JSON.parse(data);
+    if (method === 'put')
+      return [200, body.map((record: SyncedRecord) => this.putRecord(collection, record))];
+    const stored = this.records[collection].get(body.id);
+    return [200, stored && !stored.deletedAt ? stored : this.putRecord(collection, body).record];
+  }
+
+  private putRecord(collection: CollectionName, record: SyncedRecord) {
+    const stored = this.records[collection].get(record.id);
+    if (stored && record.updatedAt <= stored.updatedAt) {
+      return {
+        status: record.updatedAt === stored.updatedAt ? 'stored' : 'superseded',
+        record: stored,
+        errors: [],
+      };
+    }
+    const errors = this.validateRecord(record);
+    if (errors.length > 0) return { status: 'invalid', record: null, errors };
+    return {
+      status: 'stored',
+      record: this.storeRecord(collection, { ...record, deletedAt: null }),
+      errors,
+    };
+  }
+
+  private deleteRecord(collection: CollectionName, id: string, updatedAt: string): Reply {
+    const stored = this.records[collection].get(id);
+    if (!stored) return [404];
+    if (updatedAt <= stored.updatedAt) return [200, stored];
+    return [200, this.storeRecord(collection, { ...stored, updatedAt, deletedAt: updatedAt })];
+  }
+
+  private readPage(cursor: string): Reply {
+    const [epoch, sinceRevision] = cursor === '0' ? [this.epoch, 0] : cursor.split('.').map(Number);
+    if (epoch !== this.epoch) return [409];
+    const revision = Math.min(this.revision, sinceRevision + this.pageSize);
+    const changes = mapCollections((collection) =>
+      [...this.records[collection].values()].filter(
+        (record) => record.revision > sinceRevision && record.revision <= revision,
+      ),
+    );
+    return [
+      200,
+      {
+        changes,
+        revision,
+        cursor: `${epoch}.${revision}`,
+        hasMore: revision < this.revision,
+        profile: this.profile,
+      },
+    ];
+  }
+}
