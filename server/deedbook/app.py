@@ -2,18 +2,19 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from deedbook.body_limits import BodyLimitMiddleware
 from deedbook.errors import add_error_handlers
 from deedbook.jobs.scheduler import run_scheduler
+from deedbook.media.schemas import DOWNLOAD_MEDIA_TYPE
 from deedbook.routes import api_router
 from deedbook.services import Services
 from deedbook.sync.events import RevisionBroadcaster
 
 API_TITLE = "Deedbook API"
 API_VERSION = "1.0.0"
-MAX_BODY_BYTES = 4 * 1024 * 1024
+UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, DOWNLOAD_MEDIA_TYPE)
 
 
 def create_app(services: Services) -> FastAPI:
@@ -30,8 +31,8 @@ def create_app(services: Services) -> FastAPI:
     )
     app.state.services = services
     app.state.broadcaster = broadcaster
-    app.add_middleware(GZipMiddleware, compresslevel=3)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, compresslevel=3, exclude_content_types=UNCOMPRESSED_TYPES)
+    app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     app.include_router(api_router)
     return app

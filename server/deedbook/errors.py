@@ -48,6 +48,10 @@ class ConflictError(ApiError):
     status_code = 409
 
 
+class ContentTooLargeError(ApiError):
+    status_code = 413
+
+
 class UnavailableError(ApiError):
     status_code = 503
 

@@ -2,20 +2,34 @@ from fastapi import APIRouter
 
 from deedbook.accounts.router import router as accounts_router
 from deedbook.auth.router import router as auth_router
+from deedbook.contacts.router import router as contacts_router
+from deedbook.documents.router import router as documents_router
 from deedbook.errors import FieldErrorResponse
 from deedbook.health.router import router as health_router
+from deedbook.inspection_items.router import router as inspection_items_router
+from deedbook.inspections.router import router as inspections_router
+from deedbook.media.router import router as media_router
 from deedbook.owners.router import router as owners_router
 from deedbook.properties.router import router as properties_router
+from deedbook.property_photos.router import router as property_photos_router
 from deedbook.sync.router import router as sync_router
 from deedbook.transactions.router import router as transactions_router
 from deedbook.value_histories.router import router as value_histories_router
+from deedbook.vault_tabs.router import router as vault_tabs_router
 
 api_router = APIRouter(responses={422: {"model": FieldErrorResponse}})
 api_router.include_router(accounts_router)
 api_router.include_router(auth_router)
+api_router.include_router(contacts_router)
+api_router.include_router(documents_router)
 api_router.include_router(health_router)
+api_router.include_router(inspection_items_router)
+api_router.include_router(inspections_router)
+api_router.include_router(media_router)
 api_router.include_router(owners_router)
 api_router.include_router(properties_router)
+api_router.include_router(property_photos_router)
 api_router.include_router(sync_router)
 api_router.include_router(transactions_router)
 api_router.include_router(value_histories_router)
+api_router.include_router(vault_tabs_router)

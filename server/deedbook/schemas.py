@@ -61,6 +61,8 @@ Percentage = Annotated[
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,3}(\.[0-9]{1,3})?$"}),
 ]
 
+SortOrder = Annotated[int, Field(ge=-1_000_000, le=1_000_000)]
+
 MonthNumber = Annotated[int, Field(ge=1, le=12)]
 # Limited to the days that every month has.
 DayOfMonth = Annotated[int, Field(ge=1, le=28)]

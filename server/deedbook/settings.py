@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, SecretStr, StringConstraints, ValidationError, field_validator
@@ -12,6 +13,8 @@ class Settings(BaseSettings):
     database_url: str
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
     google_client_ids: Annotated[list[ClientId], NoDecode, Field(min_length=1)]
+    media_directory: Path
+    media_quota_bytes: int = 5 * 1024**3
     access_token_lifetime_seconds: int = 15 * 60
     refresh_token_lifetime_days: int = 180
     trial_days: int = 14

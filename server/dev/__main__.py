@@ -4,6 +4,8 @@ import os
 import signal
 import sys
 from contextlib import nullcontext
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -15,17 +17,21 @@ from dev.databases import create_database, create_scratch_database, get_database
 from dev.demo.seed import seed_demo_accounts
 from dev.services import create_dev_services
 
-SCRATCH_HELP = "Use a new database that is dropped on exit, and run jobs only on request."
+MEDIA_DIRECTORY = Path(__file__).parent / ".media"
+SCRATCH_HELP = "Use a temporary database and media directory, and run jobs only on request."
 
 
 def main(scratch: Annotated[bool, typer.Option(help=SCRATCH_HELP)] = False) -> None:
     # uvicorn re-raises SIGTERM after shutdown; SystemExit lets the scratch database be dropped.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with create_scratch_database() if scratch else nullcontext(get_database_url()) as database_url:
+    with (
+        create_scratch_database() if scratch else nullcontext(get_database_url()) as database_url,
+        TemporaryDirectory() if scratch else nullcontext(str(MEDIA_DIRECTORY)) as media_directory,
+    ):
         create_database(database_url)
         engine = connect_database(database_url)
         migrate_database(engine)
-        services = create_dev_services(engine, scheduler_enabled=not scratch)
+        services = create_dev_services(engine, Path(media_directory), scheduler_enabled=not scratch)
         seed_demo_accounts(services)
         uvicorn.run(
             create_dev_app(services),

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import SecretStr
 from sqlalchemy import Engine
 
@@ -7,11 +9,14 @@ from dev.stand_ins.clock import AdjustableClock
 from dev.stand_ins.token_verifier import DevTokenVerifier
 
 
-def create_dev_services(engine: Engine, *, scheduler_enabled: bool) -> Services:
+def create_dev_services(
+    engine: Engine, media_directory: Path, *, scheduler_enabled: bool
+) -> Services:
     settings = Settings(
         database_url=engine.url.render_as_string(hide_password=False),
         jwt_secret=SecretStr("development-only-secret-for-signing-tokens"),
         google_client_ids=["development"],
+        media_directory=media_directory,
         scheduler_enabled=scheduler_enabled,
     )
     return Services(

@@ -19,13 +19,13 @@ def engine():
 
 
 @pytest.fixture
-def services(engine):
+def services(engine, tmp_path):
     """The dev stand-ins on an empty database, with the clock set to NOW."""
     with engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             if table is not SyncEpoch.__table__:
                 connection.execute(table.delete())
-    services = create_dev_services(engine, scheduler_enabled=False)
+    services = create_dev_services(engine, tmp_path / "media", scheduler_enabled=False)
     services.clock.set_now(NOW)
     return services
 

@@ -91,3 +91,32 @@ def get_field_errors(response):
     """Maps each field name in a 422 response to its error type."""
     assert response.status_code == 422, response.text
     return {error["loc"][-1]: error["type"] for error in response.json()["detail"]}
+
+
+def post_media(client, content, **fields):
+    return client.post("/media", files={"file": ("upload", content)}, data=fields)
+
+
+def upload_media(client, content=b"photo"):
+    return post_media(client, content).raise_for_status().json()["mediaId"]
+
+
+def list_media_files(services):
+    return [path for path in services.settings.media_directory.rglob("*") if path.is_file()]
+
+
+def create_document(client, **fields):
+    defaults = build_record(
+        title="Lease", mediaId=str(uuid4()), mime="application/pdf", extension="pdf", sizeBytes=5
+    )
+    return create_record(client, "documents", defaults | fields)
+
+
+def create_inspection(client, property_record, **fields):
+    defaults = build_record(propertyId=property_record["id"], kind="move_in", date="2027-01-05")
+    return create_record(client, "inspections", defaults | fields)
+
+
+def create_inspection_item(client, inspection, **fields):
+    defaults = build_record(inspectionId=inspection["id"], room="Kitchen", item="Oven and hob")
+    return create_record(client, "inspection-items", defaults | fields)

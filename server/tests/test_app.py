@@ -1,6 +1,6 @@
 import pytest
 
-from deedbook.app import MAX_BODY_BYTES
+from deedbook.body_limits import MAX_BODY_BYTES
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

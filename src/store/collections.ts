@@ -11,6 +11,14 @@ interface CollectionConfig<Name extends CollectionName> {
 export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } = {
   owners: {},
   properties: {},
+  vaultTabs: {},
+  contacts: {},
+  documents: {},
+  inspections: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  inspectionItems: {
+    parent: { collection: 'inspections', getId: ({ inspectionId }) => inspectionId },
+  },
+  propertyPhotos: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
   transactions: {
     isLarge: true,
     parent: { collection: 'properties', getId: ({ propertyId }) => propertyId },

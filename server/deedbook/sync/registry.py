@@ -3,19 +3,31 @@
 from collections.abc import Callable
 from typing import Any
 
+from deedbook.contacts.service import CONTACTS
+from deedbook.documents.service import DOCUMENTS
+from deedbook.inspection_items.service import INSPECTION_ITEMS
+from deedbook.inspections.service import INSPECTIONS
 from deedbook.owners.service import OWNERS
 from deedbook.properties.service import PROPERTIES
+from deedbook.property_photos.service import PROPERTY_PHOTOS
 from deedbook.sync.collection import Collection
 from deedbook.sync.writer import AccountWriter
 from deedbook.transactions.service import TRANSACTIONS, reassign_transaction_owners
 from deedbook.value_histories.service import VALUE_HISTORIES
+from deedbook.vault_tabs.service import VAULT_TABS
 
 # The keys are those of `changes` in the GET /sync response.
 COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
+    "contacts": CONTACTS,
+    "documents": DOCUMENTS,
+    "inspectionItems": INSPECTION_ITEMS,
+    "inspections": INSPECTIONS,
     "owners": OWNERS,
     "properties": PROPERTIES,
+    "propertyPhotos": PROPERTY_PHOTOS,
     "transactions": TRANSACTIONS,
     "valueHistories": VALUE_HISTORIES,
+    "vaultTabs": VAULT_TABS,
 }
 
 # Each handler runs once before every commit, in this order, and reads writer.list_changes().

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped
 from deedbook.schemas import Currency
 from deedbook.sync.models import OnDelete, SyncedRow, build_table_args
 
+ReceiptMime = Literal["image/jpeg", "application/pdf"]
 TransactionKind = Literal["income", "expense"]
 TransactionSource = Literal["manual", "auto_monthly", "booking", "bill"]
 
@@ -30,3 +31,5 @@ class Transaction(SyncedRow):
     note: Mapped[str]
     source: Mapped[TransactionSource]
     source_ref: Mapped[UUID | None]
+    receipt_media_id: Mapped[UUID | None]
+    receipt_mime: Mapped[ReceiptMime | None]

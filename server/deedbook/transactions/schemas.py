@@ -4,7 +4,7 @@ from pydantic import Field
 
 from deedbook.schemas import CalendarDate, Currency, Name, Note, PositiveAmount
 from deedbook.sync.schemas import RecordWrite, StoredRecord
-from deedbook.transactions.models import TransactionKind, TransactionSource
+from deedbook.transactions.models import ReceiptMime, TransactionKind, TransactionSource
 
 
 class TransactionWrite(RecordWrite):
@@ -18,6 +18,8 @@ class TransactionWrite(RecordWrite):
     note: Note = ""
     source: TransactionSource = Field("manual", description="Fixed when the record is created.")
     source_ref: UUID | None = Field(None, description="Fixed when the record is created.")
+    receipt_media_id: UUID | None = None
+    receipt_mime: ReceiptMime | None = None
 
 
 class TransactionRecord(StoredRecord, TransactionWrite):

@@ -65,6 +65,8 @@ export function createTransactionDraft(
     note: '',
     source: 'manual',
     sourceRef: null,
+    receiptMediaId: null,
+    receiptMime: null,
   };
 }
 

@@ -22,6 +22,17 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
   if (entry.operation === 'updateProfile') return { title: 'Settings', detail: 'Your account' };
   const { collection, record } = entry;
   switch (collection) {
+    case 'contacts':
+      return { title: record.name, detail: 'Contact' };
+    case 'documents':
+      return { title: record.title, detail: 'Document' };
+    case 'inspectionItems':
+      return { title: record.item, detail: joinDetails('Inspection', record.room, record.note) };
+    case 'inspections':
+      return {
+        title: 'Inspection',
+        detail: joinDetails(formatDate(record.date), record.tenantLabel),
+      };
     case 'owners':
       return {
         title: record.name,
@@ -34,6 +45,8 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
         detail: 'Property',
         openForm: () => navigate('PropertyForm', { draft: record }),
       };
+    case 'propertyPhotos':
+      return { title: 'Property photo', detail: record.caption };
     case 'transactions':
       return {
         title: getCategoryLabel(record.category, vocabulary),
@@ -49,5 +62,7 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
         title: 'Valuation',
         detail: joinDetails(formatAmountInput(toCents(record.value)), formatDate(record.date)),
       };
+    case 'vaultTabs':
+      return { title: record.name, detail: 'Vault tab' };
   }
 }

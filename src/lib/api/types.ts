@@ -12,10 +12,16 @@ export type Draft<Name extends CollectionName> = Omit<
   'updatedAt' | 'deletedAt' | 'revision'
 >;
 
+export type Contact = SyncedRecord<'contacts'>;
+export type Inspection = SyncedRecord<'inspections'>;
+export type InspectionItem = SyncedRecord<'inspectionItems'>;
 export type Owner = SyncedRecord<'owners'>;
 export type Property = SyncedRecord<'properties'>;
+export type PropertyPhoto = SyncedRecord<'propertyPhotos'>;
 export type Transaction = SyncedRecord<'transactions'>;
 export type ValueHistory = SyncedRecord<'valueHistories'>;
+export type VaultDocument = SyncedRecord<'documents'>;
+export type VaultTab = SyncedRecord<'vaultTabs'>;
 
 export type FieldError = Schemas['FieldError'];
 export type Profile = Schemas['Profile'];
