@@ -5,6 +5,7 @@ from deedbook.auth.router import router as auth_router
 from deedbook.contacts.router import router as contacts_router
 from deedbook.documents.router import router as documents_router
 from deedbook.errors import FieldErrorResponse
+from deedbook.goals.router import router as goals_router
 from deedbook.health.router import router as health_router
 from deedbook.inspection_items.router import router as inspection_items_router
 from deedbook.inspections.router import router as inspections_router
@@ -22,6 +23,7 @@ api_router.include_router(accounts_router)
 api_router.include_router(auth_router)
 api_router.include_router(contacts_router)
 api_router.include_router(documents_router)
+api_router.include_router(goals_router)
 api_router.include_router(health_router)
 api_router.include_router(inspection_items_router)
 api_router.include_router(inspections_router)

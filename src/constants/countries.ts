@@ -161,3 +161,8 @@ export const COUNTRIES: Record<CountryCode, Country> = {
     },
   },
 };
+
+export function getIssuingCountry(currency: Currency): Country {
+  const [country] = Object.values(COUNTRIES).filter((candidate) => candidate.currency === currency);
+  return country;
+}

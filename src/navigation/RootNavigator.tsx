@@ -8,6 +8,8 @@ import { useTimeZoneUpdate } from '@/hooks/account/useTimeZoneUpdate';
 import { useTheme } from '@/hooks/useTheme';
 import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
 import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
+import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { OwnerFormScreen } from '@/screens/owners/OwnerFormScreen';
 import { OwnersScreen } from '@/screens/owners/OwnersScreen';
 import { PropertyDetailScreen } from '@/screens/properties/PropertyDetailScreen';
@@ -59,6 +61,7 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
+        <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
@@ -72,6 +75,7 @@ export function RootNavigator() {
         </Stack.Group>
 
         <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="GoalForm" component={GoalFormScreen} />
           <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
           <Stack.Screen name="SaleForm" component={SaleFormScreen} />
           <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />

@@ -17,6 +17,8 @@ export type TabParams = {
 };
 
 export type RootParams = {
+  GoalForm: FormParams<'goals'>;
+  Goals: undefined;
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;

@@ -9,6 +9,7 @@ interface CollectionConfig<Name extends CollectionName> {
 
 /** Parents are listed before their children. */
 export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } = {
+  goals: {},
   owners: {},
   properties: {},
   vaultTabs: {},

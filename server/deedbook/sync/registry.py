@@ -5,6 +5,7 @@ from typing import Any
 
 from deedbook.contacts.service import CONTACTS
 from deedbook.documents.service import DOCUMENTS
+from deedbook.goals.service import GOALS
 from deedbook.inspection_items.service import INSPECTION_ITEMS
 from deedbook.inspections.service import INSPECTIONS
 from deedbook.owners.service import OWNERS
@@ -20,6 +21,7 @@ from deedbook.vault_tabs.service import VAULT_TABS
 COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
     "contacts": CONTACTS,
     "documents": DOCUMENTS,
+    "goals": GOALS,
     "inspectionItems": INSPECTION_ITEMS,
     "inspections": INSPECTIONS,
     "owners": OWNERS,

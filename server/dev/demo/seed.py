@@ -11,6 +11,7 @@ from deedbook.accounts.service import update_profile
 from deedbook.auth.service import upsert_account
 from deedbook.services import Services
 from deedbook.sync.transaction import begin_write
+from dev.demo.goals import seed_goals
 from dev.demo.ledger import seed_ledger
 from dev.demo.portfolio import seed_portfolio
 from dev.stand_ins.token_verifier import build_dev_identity
@@ -46,4 +47,5 @@ def create_account(
 def seed_records(services: Services, account_id: UUID) -> None:
     with begin_write(services, account_id) as writer:
         seed_portfolio(writer)
+        seed_goals(writer)
         seed_ledger(writer)

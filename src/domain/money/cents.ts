@@ -1,7 +1,7 @@
 export const MAX_AMOUNT_CENTS = 99_999_999_999_99;
 
-/** Converts an API decimal string with at most 2 decimals. Exact up to MAX_AMOUNT_CENTS. */
-export function toCents(decimal: string): number {
+/** Converts an amount in currency units with at most 2 decimals. Exact up to MAX_AMOUNT_CENTS. */
+export function toCents(decimal: string | number): number {
   return Math.round(Number(decimal) * 100);
 }
 

@@ -1,10 +1,10 @@
-import { COUNTRIES } from '@/constants/countries';
+import { getIssuingCountry } from '@/constants/countries';
 import { sumBy } from '@/domain/arrays';
-import { calculateBondPayment, calculateMonthlyInterest } from '@/domain/calculators/bond';
+import { calculateLoanPayment, type Loan } from '@/domain/calculators/loan';
 import { MONTHS_PER_YEAR } from '@/domain/dates/calendar';
 import { toCents } from '@/domain/money/cents';
 import { calculatePct } from '@/domain/money/ratio';
-import type { Property } from '@/lib/api/types';
+import type { Currency, Property } from '@/lib/api/types';
 
 export type BondTerms = Pick<
   Property,
@@ -35,20 +35,31 @@ export function isHeld(property: Property): boolean {
   return property.saleDate === null;
 }
 
+export function listHeldProperties(
+  properties: readonly Property[],
+  currency: Currency,
+): Property[] {
+  return properties.filter((property) => isHeld(property) && property.currency === currency);
+}
+
 /** A record without a term uses the typical term of the country that issues its currency. */
 export function getBondTermMonths({ bondTermMonths, currency }: BondTerms): number {
-  const [country] = Object.values(COUNTRIES).filter((candidate) => candidate.currency === currency);
-  return bondTermMonths ?? country.typicalBondTermYears * MONTHS_PER_YEAR;
+  return bondTermMonths ?? getIssuingCountry(currency).typicalBondTermYears * MONTHS_PER_YEAR;
+}
+
+export function toLoan(terms: BondTerms): Loan {
+  const { bondPaymentOverride } = terms;
+  return {
+    balanceCents: toCents(terms.bondBalance),
+    annualRatePct: Number(terms.bondRatePct),
+    termMonths: getBondTermMonths(terms),
+    repaymentType: terms.bondRepaymentType,
+    paymentOverrideCents: bondPaymentOverride === null ? null : toCents(bondPaymentOverride),
+  };
 }
 
 export function calculatePropertyBondPayment(terms: BondTerms): number {
-  const balanceCents = toCents(terms.bondBalance);
-  const ratePct = Number(terms.bondRatePct);
-  if (balanceCents === 0) return 0;
-  if (terms.bondPaymentOverride !== null) return toCents(terms.bondPaymentOverride);
-  if (terms.bondRepaymentType === 'interest_only')
-    return calculateMonthlyInterest(balanceCents, ratePct);
-  return calculateBondPayment(balanceCents, ratePct, getBondTermMonths(terms));
+  return calculateLoanPayment(toLoan(terms));
 }
 
 /** Totals properties of one currency. Each yield is total rent over total value. */

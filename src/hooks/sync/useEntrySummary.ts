@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '@/domain/dates/formatDate';
+import { formatGoalTitle } from '@/domain/goals/labels';
 import { getCategoryLabel } from '@/domain/ledger/categories';
 import { toCents } from '@/domain/money/cents';
 import { formatAmountInput, formatMoney } from '@/domain/money/formatMoney';
@@ -26,6 +27,12 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
       return { title: record.name, detail: 'Contact' };
     case 'documents':
       return { title: record.title, detail: 'Document' };
+    case 'goals':
+      return {
+        title: formatGoalTitle(record),
+        detail: 'Goal',
+        openForm: () => navigate('GoalForm', { draft: record }),
+      };
     case 'inspectionItems':
       return { title: record.item, detail: joinDetails('Inspection', record.room, record.note) };
     case 'inspections':

@@ -13,6 +13,7 @@ export type Draft<Name extends CollectionName> = Omit<
 >;
 
 export type Contact = SyncedRecord<'contacts'>;
+export type Goal = SyncedRecord<'goals'>;
 export type Inspection = SyncedRecord<'inspections'>;
 export type InspectionItem = SyncedRecord<'inspectionItems'>;
 export type Owner = SyncedRecord<'owners'>;

@@ -1,6 +1,7 @@
 import { CashFlowCard } from '@/components/dashboard/CashFlowCard';
 import { DebtEquityCard } from '@/components/dashboard/DebtEquityCard';
 import { PortfolioValueCard } from '@/components/dashboard/PortfolioValueCard';
+import { NearestGoalSection } from '@/components/goals/NearestGoalSection';
 import { TabScreen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
 import { CurrencySwitch } from '@/components/ledger/CurrencySwitch';
@@ -35,6 +36,7 @@ export function DashboardScreen() {
             />
             <DebtEquityCard figures={figures} />
             <CashFlowCard figures={figures} />
+            <NearestGoalSection />
           </>
         )}
       </ScreenScroll>
