@@ -5,7 +5,10 @@ import type { Services } from '@/lib/services/types';
 import { testIdentityProvider } from './standIns/AccountChooser';
 import { browserConnectivity } from './standIns/browserConnectivity';
 import { browserDatePicker } from './standIns/browserDatePicker';
+import { browserPrinting } from './standIns/browserPrinting';
+import { browserSharing } from './standIns/browserSharing';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
+import { createFakeBilling } from './standIns/fakeBilling';
 
 const DEFAULT_API_PORT = '8000';
 
@@ -22,11 +25,13 @@ function createBrowserServices(): Services {
     ...createDeviceServices(`http://${location.hostname}:${apiPort}`),
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
+    printing: browserPrinting,
+    sharing: browserSharing,
     tokenStorage: browserTokenStorage,
   };
 }
 
 export function createDevServices(): Services {
   const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
-  return { ...services, identityProvider: testIdentityProvider };
+  return { ...services, createBilling: createFakeBilling, identityProvider: testIdentityProvider };
 }

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from deedbook.accounts.router import router as accounts_router
 from deedbook.auth.router import router as auth_router
+from deedbook.billing.router import router as billing_router
 from deedbook.contacts.router import router as contacts_router
 from deedbook.documents.router import router as documents_router
 from deedbook.errors import FieldErrorResponse
@@ -21,6 +22,7 @@ from deedbook.vault_tabs.router import router as vault_tabs_router
 api_router = APIRouter(responses={422: {"model": FieldErrorResponse}})
 api_router.include_router(accounts_router)
 api_router.include_router(auth_router)
+api_router.include_router(billing_router)
 api_router.include_router(contacts_router)
 api_router.include_router(documents_router)
 api_router.include_router(goals_router)

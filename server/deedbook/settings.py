@@ -13,6 +13,7 @@ class Settings(BaseSettings):
     database_url: str
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
     google_client_ids: Annotated[list[ClientId], NoDecode, Field(min_length=1)]
+    billing_checkout_url: Annotated[str, Field(pattern=r"^https://.+\{userId\}")]
     media_directory: Path
     media_quota_bytes: int = 5 * 1024**3
     access_token_lifetime_seconds: int = 15 * 60

@@ -16,6 +16,7 @@ def create_dev_services(
         database_url=engine.url.render_as_string(hide_password=False),
         jwt_secret=SecretStr("development-only-secret-for-signing-tokens"),
         google_client_ids=["development"],
+        billing_checkout_url="https://checkout.example/?reference={userId}",
         media_directory=media_directory,
         scheduler_enabled=scheduler_enabled,
     )

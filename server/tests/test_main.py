@@ -6,6 +6,7 @@ from deedbook.main import create_production_app
 REQUIRED_VARIABLES = {
     "JWT_SECRET": "s" * 32,
     "GOOGLE_CLIENT_IDS": "ios-client,android-client",
+    "BILLING_CHECKOUT_URL": "https://checkout.example/?reference={userId}",
     "MEDIA_DIRECTORY": "media",
 }
 

@@ -6,6 +6,7 @@ import {
 import { useMemo } from 'react';
 import { useTimeZoneUpdate } from '@/hooks/account/useTimeZoneUpdate';
 import { useTheme } from '@/hooks/useTheme';
+import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
 import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
 import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
@@ -19,6 +20,7 @@ import { ValuationFormScreen } from '@/screens/properties/ValuationFormScreen';
 import { ValueHistoryScreen } from '@/screens/properties/ValueHistoryScreen';
 import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { PaywallTrigger } from './PaywallTrigger';
 import { RouteLayout } from './RouteLayout';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -77,11 +79,13 @@ export function RootNavigator() {
         <Stack.Group screenOptions={SHEET_OPTIONS}>
           <Stack.Screen name="GoalForm" component={GoalFormScreen} />
           <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="SaleForm" component={SaleFormScreen} />
           <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
           <Stack.Screen name="ValuationForm" component={ValuationFormScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <PaywallTrigger />
     </NavigationContainer>
   );
 }

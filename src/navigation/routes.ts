@@ -22,6 +22,7 @@ export type RootParams = {
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
+  Paywall: undefined;
   PropertyDetail: { propertyId: string };
   PropertyForm: FormParams<'properties'>;
   SaleForm: { propertyId: string };

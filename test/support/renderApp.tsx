@@ -3,12 +3,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { App } from '@/App';
+import { createServerBilling } from '@/lib/services/billing';
 import type { DateRequest } from '@/lib/services/datePicker';
 import type { Services } from '@/lib/services/types';
 import type { MemoryServer } from './memoryServer';
 import { TestPhone } from './testPhone';
 
 const openDateDialog = jest.fn<void, [DateRequest]>();
+
+export function createSharingMock() {
+  return { shareContent: jest.fn(), shareFile: jest.fn(), shareDownload: jest.fn() };
+}
 
 /** Runs action, then the promises that it started. */
 export async function runAction(action: () => unknown = () => undefined): Promise<void> {
@@ -25,9 +30,12 @@ export async function renderApp(
 ): Promise<TestPhone> {
   const services: Services = {
     ...phone.services,
+    createBilling: createServerBilling,
     datePicker: { presentation: 'dialog', openDialog: openDateDialog },
     generateId: randomUUID,
     identityProvider: { requestIdToken: async () => 'id-token' },
+    printing: { createPdf: async () => 'file:///report.pdf' },
+    sharing: createSharingMock(),
     ...overrides,
   };
   render(<App services={services} />);

@@ -51,7 +51,7 @@ export function RadioField<Values extends FieldValues, Output>({
   options,
   ...props
 }: ChoiceFieldProps<Values, Output>) {
-  const { frameRef, errorMessage, value, onChange } = useChoiceField(props);
+  const { frameRef, errorMessage, value, onChange, isDisabled } = useChoiceField(props);
   return (
     <FieldFrame ref={frameRef} label={label} hint={props.hint} errorMessage={errorMessage}>
       <View role="radiogroup" aria-label={label}>
@@ -61,6 +61,7 @@ export function RadioField<Values extends FieldValues, Output>({
             label={option.label}
             detail={option.detail}
             isSelected={option.value === value}
+            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -9,10 +9,18 @@ interface OptionRowProps {
   detail?: string;
   leading?: ReactNode;
   isSelected: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function OptionRow({ label, detail, leading, isSelected, onPress }: OptionRowProps) {
+export function OptionRow({
+  label,
+  detail,
+  leading,
+  isSelected,
+  isDisabled,
+  onPress,
+}: OptionRowProps) {
   const indicator = (
     <View
       className={`h-6 w-6 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'border-2 border-border'}`}
@@ -24,6 +32,7 @@ export function OptionRow({ label, detail, leading, isSelected, onPress }: Optio
     <Pressable
       role="radio"
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       className="active:opacity-60"
     >

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { COUNTRIES } from '@/constants/countries';
-import { useSaveWrites } from '@/hooks/records/useSaveWrites';
+import { useQueueWrites } from '@/hooks/records/useSaveWrites';
 import type { CountryCode, ProfileChanges } from '@/lib/api/types';
 
 /** A country also sets the currency of new records and the tax year. */
@@ -14,10 +14,11 @@ export function getCountryChanges(country: CountryCode): ProfileChanges {
   };
 }
 
+/** Profile changes need no subscription. */
 export function useUpdateProfile(): (changes: ProfileChanges) => Promise<boolean> {
-  const saveWrites = useSaveWrites();
+  const queueWrites = useQueueWrites();
   return useCallback(
-    (changes) => saveWrites([{ operation: 'updateProfile', changes }]),
-    [saveWrites],
+    (changes) => queueWrites([{ operation: 'updateProfile', changes }]),
+    [queueWrites],
   );
 }

@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
+import { useHasWriteAccess } from '@/hooks/subscription/useWriteAccess';
 
 /** What FormScreen and FormSheet need from a form. */
 export interface Editor {
   hasUnsavedEdits: boolean;
+  isReadOnly: boolean;
   isSubmitting: boolean;
   submitForm: () => Promise<void>;
   /** Runs action, such as a delete, and closes the form without a prompt if it resolves to true. */
@@ -25,6 +27,8 @@ interface EditorFormOptions<Values, Output> {
   defaultValues: DefaultValues<Values>;
   /** Resolves to true once the values are saved. */
   onSave: (output: Output) => Promise<boolean>;
+  /** false for a form that a lapsed member may use, such as a profile setting. */
+  needsWriteAccess?: boolean;
 }
 
 /** The state of a form that is its own route. */
@@ -32,9 +36,15 @@ export function useEditorForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
   onSave,
+  needsWriteAccess = true,
 }: EditorFormOptions<Values, Output>): EditorForm<Values, Output> {
   const navigation = useNavigation();
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const isReadOnly = !useHasWriteAccess() && needsWriteAccess;
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    disabled: isReadOnly,
+  });
   const [isFinished, setIsFinished] = useState(false);
   // A ref, because a second tap can arrive before the next render.
   const isBusy = useRef(false);
@@ -54,6 +64,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
   return {
     ...form,
     hasUnsavedEdits: form.formState.isDirty && !isFinished,
+    isReadOnly,
     isSubmitting: form.formState.isSubmitting,
     submitForm: () => form.handleSubmit((output) => closeAfter(() => onSave(output)))(),
     closeAfter,

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback } from 'react';
 import { buildWrite, type Write } from '@/domain/records/writes';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useRequireWriteAccess } from '@/hooks/subscription/useWriteAccess';
 import { useShowToast } from '@/hooks/useToast';
 import type { CollectionName, Draft } from '@/lib/api/types';
 
@@ -15,32 +16,48 @@ interface Confirmation {
 
 type SaveWrites = (writes: Write[], confirmation?: Confirmation) => Promise<boolean>;
 
-/** Every edit goes through the returned function. It resolves to false after showing a failure. */
-export function useSaveWrites(): SaveWrites {
+/** The returned function queues writes. It resolves to false after showing a failure. */
+export function useQueueWrites(): (writes: Write[]) => Promise<boolean> {
   const { sync } = useAccount();
   const showToast = useShowToast();
 
   return useCallback(
-    async (writes, confirmation) => {
-      async function persistWrites(pendingWrites: Write[]): Promise<boolean> {
-        try {
-          await sync.saveWrites(pendingWrites);
-        } catch {
-          showToast({ message: STORAGE_FAILURE_MESSAGE, isError: true });
-          return false;
-        }
-        void impactAsync(ImpactFeedbackStyle.Light);
-        return true;
+    async (writes) => {
+      try {
+        await sync.saveWrites(writes);
+      } catch {
+        showToast({ message: STORAGE_FAILURE_MESSAGE, isError: true });
+        return false;
       }
+      void impactAsync(ImpactFeedbackStyle.Light);
+      return true;
+    },
+    [sync, showToast],
+  );
+}
 
-      const isSaved = await persistWrites(writes);
+/**
+ * Every edit of a record goes through the returned function. It resolves to false after showing a
+ * failure or the paywall.
+ */
+export function useSaveWrites(): SaveWrites {
+  const queueWrites = useQueueWrites();
+  const requireWriteAccess = useRequireWriteAccess();
+  const showToast = useShowToast();
+
+  return useCallback(
+    async (writes, confirmation) => {
+      const queueIfAllowed = async (pendingWrites: Write[]): Promise<boolean> =>
+        requireWriteAccess() && queueWrites(pendingWrites);
+
+      const isSaved = await queueIfAllowed(writes);
       if (isSaved && confirmation) {
         const { message, undoWrites } = confirmation;
-        showToast({ message, onUndo: undoWrites && (() => persistWrites(undoWrites)) });
+        showToast({ message, onUndo: undoWrites && (() => queueIfAllowed(undoWrites)) });
       }
       return isSaved;
     },
-    [sync, showToast],
+    [queueWrites, requireWriteAccess, showToast],
   );
 }
 

@@ -32,4 +32,5 @@ export type TokenPair = Schemas['TokenPair'];
 
 export type CountryCode = NonNullable<Profile['country']>;
 export type Currency = Profile['currency'];
+export type SubscriptionStatus = Profile['subscription'];
 export type TransactionKind = Transaction['kind'];

@@ -1,9 +1,13 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { AxiosInstance } from 'axios';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './datePicker';
 import type { IdentityProvider } from './identityProvider';
 import type { Network } from './network';
+import type { Printing } from './printing';
+import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
 export type KeyValueStorage = Pick<
@@ -22,7 +26,10 @@ export interface SyncServices {
 
 /** Everything outside the app that an entry point passes to App. */
 export interface Services extends SyncServices {
+  createBilling: (client: AxiosInstance) => Billing;
   datePicker: DatePicker;
   generateId: () => string;
   identityProvider: IdentityProvider;
+  printing: Printing;
+  sharing: Sharing;
 }

@@ -1,6 +1,8 @@
 import { CashFlowCard } from '@/components/dashboard/CashFlowCard';
 import { DebtEquityCard } from '@/components/dashboard/DebtEquityCard';
+import { NeedsAttention } from '@/components/dashboard/NeedsAttention';
 import { PortfolioValueCard } from '@/components/dashboard/PortfolioValueCard';
+import { QuickActions } from '@/components/dashboard/QuickActions';
 import { NearestGoalSection } from '@/components/goals/NearestGoalSection';
 import { TabScreen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
@@ -36,6 +38,8 @@ export function DashboardScreen() {
             />
             <DebtEquityCard figures={figures} />
             <CashFlowCard figures={figures} />
+            <QuickActions />
+            <NeedsAttention />
             <NearestGoalSection />
           </>
         )}

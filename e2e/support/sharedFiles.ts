@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+
+export interface SharedFile {
+  name: string;
+  content: Buffer;
+}
+
+/** Runs action and returns the file that it hands to the share sheet's stand-in. */
+export async function catchSharedFile(
+  page: Page,
+  action: () => Promise<unknown>,
+): Promise<SharedFile> {
+  const [download] = await Promise.all([page.waitForEvent('download'), action()]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
+}
+
+/** Runs action, prints the report that it shares with Chromium, and reads each page with pdftotext. */
+export async function catchSharedPdf(
+  page: Page,
+  action: () => Promise<unknown>,
+): Promise<SharedFile & { text: string; pageTexts: string[] }> {
+  const report = await catchSharedFile(page, action);
+  const reportPage = await page.context().newPage();
+  await reportPage.setContent(report.content.toString());
+  const content = await reportPage.pdf({ preferCSSPageSize: true });
+  await reportPage.close();
+
+  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: content }).toString();
+  return {
+    name: report.name.replace(/\.html$/, ''),
+    content,
+    text,
+    pageTexts: text.split('\f').slice(0, -1),
+  };
+}
+
+/** Writes `<outputPrefix>-<page number>.png` for each page of pdf. */
+export function renderPdfPages(pdf: SharedFile, outputPrefix: string): void {
+  execFileSync('pdftoppm', ['-png', '-r', '80', '-', outputPrefix], { input: pdf.content });
+}

@@ -1,0 +1,5 @@
+from deedbook.schemas import ApiModel
+
+
+class Checkout(ApiModel):
+    url: str
