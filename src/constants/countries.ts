@@ -19,6 +19,8 @@ export interface Country {
   taxYearStart: { month: number; day: number };
   typicalBondRatePct: number;
   typicalBondTermYears: number;
+  /** Fixed rates compound half-yearly, so the bond calculator offers that choice. */
+  hasHalfYearlyCompounding?: boolean;
   vocabulary: Vocabulary;
 }
 
@@ -149,6 +151,7 @@ export const COUNTRIES: Record<CountryCode, Country> = {
     taxYearStart: { month: 1, day: 1 },
     typicalBondRatePct: 4.5,
     typicalBondTermYears: 25,
+    hasHalfYearlyCompounding: true,
     vocabulary: {
       bond: 'mortgage',
       accessBond: 'credit line',

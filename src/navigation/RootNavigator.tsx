@@ -21,6 +21,11 @@ import { ValueHistoryScreen } from '@/screens/properties/ValueHistoryScreen';
 import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
 import { PaywallTrigger } from './PaywallTrigger';
+import { BondCalculatorScreen } from '@/screens/tools/BondCalculatorScreen';
+import { BuyToLetScreen } from '@/screens/tools/BuyToLetScreen';
+import { GrowthScreen } from '@/screens/tools/GrowthScreen';
+import { PurchaseCostsScreen } from '@/screens/tools/PurchaseCostsScreen';
+import { StressTestScreen } from '@/screens/tools/StressTestScreen';
 import { RouteLayout } from './RouteLayout';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -63,10 +68,15 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
+        <Stack.Screen name="BondCalculator" component={BondCalculatorScreen} />
+        <Stack.Screen name="BuyToLet" component={BuyToLetScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
+        <Stack.Screen name="Growth" component={GrowthScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+        <Stack.Screen name="PurchaseCosts" component={PurchaseCostsScreen} />
+        <Stack.Screen name="StressTest" component={StressTestScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Building2 from 'lucide-react-native/icons/building-2';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -13,6 +14,7 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Dashboard: LayoutDashboard,
   Properties: Building2,
   Accounting: Wallet,
+  Tools: Calculator,
   More: Ellipsis,
 };
 

@@ -3,6 +3,7 @@ import { AccountingScreen } from '@/screens/accounting/AccountingScreen';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PropertiesScreen } from '@/screens/properties/PropertiesScreen';
+import { ToolsScreen } from '@/screens/tools/ToolsScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,6 +15,7 @@ export function TabNavigator() {
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Properties" component={PropertiesScreen} />
       <Tab.Screen name="Accounting" component={AccountingScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

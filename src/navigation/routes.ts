@@ -13,19 +13,25 @@ export type TabParams = {
   Dashboard: undefined;
   Properties: undefined;
   Accounting: { view: AccountingView } | undefined;
+  Tools: undefined;
   More: undefined;
 };
 
 export type RootParams = {
+  BondCalculator: undefined;
+  BuyToLet: undefined;
   GoalForm: FormParams<'goals'>;
   Goals: undefined;
+  Growth: undefined;
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
   Paywall: undefined;
   PropertyDetail: { propertyId: string };
   PropertyForm: FormParams<'properties'>;
+  PurchaseCosts: undefined;
   SaleForm: { propertyId: string };
+  StressTest: undefined;
   SyncStatus: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TransactionForm: FormParams<'transactions'>;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createTransactionDraft } from '@/domain/ledger/transactionForm';
 import { createOwnerDraft } from '@/domain/portfolio/ownerForm';
 import { createPropertyDraft } from '@/domain/portfolio/propertyForm';
-import type { Owner, Profile, Property, Transaction, ValueHistory } from '@/lib/api/types';
+import type { Goal, Owner, Profile, Property, Transaction, ValueHistory } from '@/lib/api/types';
 
 export const TODAY = '2027-01-08';
 export const NOW_MS = new Date(`${TODAY}T12:00:00`).getTime();
@@ -65,4 +65,18 @@ export function buildTransaction(
 
 export function buildValueHistory(property: Property, date: string, value: string): ValueHistory {
   return { ...SYNC_FIELDS, id: randomUUID(), propertyId: property.id, date, value };
+}
+
+export function buildGoal(fields: Partial<Goal> = {}): Goal {
+  return {
+    ...SYNC_FIELDS,
+    id: randomUUID(),
+    metric: 'equity',
+    currency: 'ZAR',
+    target: '3000000.00',
+    targetDate: '2029-12-31',
+    startValue: '0.00',
+    startDate: TODAY,
+    ...fields,
+  };
 }

@@ -1,6 +1,6 @@
 import { Circle, DashPathEffect } from '@shopify/react-native-skia';
 import { Fragment } from 'react';
-import { Area, CartesianChart, Line, useChartPressState } from 'victory-native';
+import { Area, AreaRange, CartesianChart, Line, useChartPressState } from 'victory-native';
 import type { ColorToken } from '@/constants/theme';
 import { calculateAxisTicks, normalizeToAxis, spaceEvenly } from '@/domain/charts/axis';
 import { usePressedIndex } from '@/hooks/charts/usePressedIndex';
@@ -9,10 +9,13 @@ import { ChartFrame, HIDDEN_AXES, PLOT_INSET, UNIT_DOMAIN } from './ChartFrame';
 
 const SERIES_KEYS = ['first', 'second', 'third'] as const;
 
+const FILL_OPACITY = 0.16;
+
 export interface LineSeries {
   valuesCents: number[];
   color: ColorToken;
-  style: 'area' | 'line' | 'dashed';
+  /** 'area' fills down to the x axis, and 'range' fills to the next series. */
+  style: 'area' | 'range' | 'line' | 'dashed';
 }
 
 interface LineChartProps {
@@ -24,6 +27,10 @@ interface LineChartProps {
   formatXLabel: (x: number) => string;
   formatTooltip: (index: number) => string;
   xLabelCount?: number;
+  /** The marked point while no finger is on the chart. Defaults to the last. */
+  markerIndex?: number;
+  /** Extends the y axis to 0. */
+  includesZero?: boolean;
   height?: number;
   isOnSummary?: boolean;
 }
@@ -34,6 +41,8 @@ export function LineChart({
   formatXLabel,
   formatTooltip,
   xLabelCount = 5,
+  markerIndex = xValues.length - 1,
+  includesZero,
   height = 120,
   ...frameProps
 }: LineChartProps) {
@@ -42,7 +51,8 @@ export function LineChart({
   const pressedIndex = usePressedIndex(state, xValues.length);
 
   const lastIndex = xValues.length - 1;
-  const yTicksCents = calculateAxisTicks(series.flatMap(({ valuesCents }) => valuesCents));
+  const plottedCents = series.flatMap(({ valuesCents }) => valuesCents);
+  const yTicksCents = calculateAxisTicks(includesZero ? [0, ...plottedCents] : plottedCents);
   const data = xValues.map((x, index) => {
     const [first, second = first, third = first] = series.map(({ valuesCents }) =>
       normalizeToAxis(valuesCents[index], yTicksCents),
@@ -67,7 +77,7 @@ export function LineChart({
         padding={{ top: PLOT_INSET, bottom: PLOT_INSET, right: PLOT_INSET }}
         chartPressState={state}
         renderOutside={({ points, chartBounds }) => {
-          const marker = points.first.at(pressedIndex ?? lastIndex);
+          const marker = points.first.at(pressedIndex ?? markerIndex);
           return (
             <>
               {series.map(({ color, style }, index) => (
@@ -77,7 +87,15 @@ export function LineChart({
                       points={points[SERIES_KEYS[index]]}
                       y0={chartBounds.bottom}
                       color={palette[color]}
-                      opacity={0.16}
+                      opacity={FILL_OPACITY}
+                    />
+                  )}
+                  {style === 'range' && (
+                    <AreaRange
+                      upperPoints={points[SERIES_KEYS[index]]}
+                      lowerPoints={points[SERIES_KEYS[index + 1]]}
+                      color={palette[color]}
+                      opacity={FILL_OPACITY}
                     />
                   )}
                   <Line

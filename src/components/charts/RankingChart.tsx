@@ -9,6 +9,8 @@ export interface RankingBar {
   label: string;
   value: number;
   formattedValue: string;
+  /** Defaults to the chart's color. */
+  color?: ColorToken;
 }
 
 /** Labelled horizontal bars on one scale. A negative bar extends left from zero. */
@@ -23,7 +25,7 @@ export function RankingChart({
   const lowest = Math.min(0, ...bars.map(({ value }) => value));
   const span = Math.max(0, ...bars.map(({ value }) => value)) - lowest || 1;
 
-  return bars.map(({ key, label, value, formattedValue }) => (
+  return bars.map(({ key, label, value, formattedValue, color: barColor = color }) => (
     <View key={key} accessible aria-label={`${label}: ${formattedValue}`} className="gap-1.5">
       <View className="flex-row gap-3">
         <Text variant="captionMedium" numberOfLines={1} className="flex-1">
@@ -37,7 +39,7 @@ export function RankingChart({
         <View
           className="h-full rounded-full"
           style={{
-            backgroundColor: palette[value < 0 ? 'negative' : color],
+            backgroundColor: palette[value < 0 ? 'negative' : barColor],
             left: `${((Math.min(0, value) - lowest) / span) * 100}%`,
             width: `${(Math.abs(value) / span) * 100}%`,
           }}

@@ -1,4 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { CURRENCIES } from '@/constants/currencies';
 import { normalizeAmountInput } from '@/domain/forms/fields';
 import type { Currency } from '@/lib/api/types';
@@ -10,6 +11,16 @@ export function NumberField<Values extends FieldValues, Output>(
   return <TextField inputMode="decimal" autoCorrect={false} {...props} />;
 }
 
+// The decimal keypad has no minus key.
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function SignedNumberField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return <TextField keyboardType={SIGNED_KEYBOARD_TYPE} autoCorrect={false} {...props} />;
+}
+
+/** Focus selects the whole amount, because an edit between grouped digits breaks their grouping. */
 export function AmountField<Values extends FieldValues, Output>({
   currency,
   ...props
@@ -18,6 +29,7 @@ export function AmountField<Values extends FieldValues, Output>({
     <NumberField
       prefix={CURRENCIES[currency].prefix.trim()}
       formatOnBlur={normalizeAmountInput}
+      selectTextOnFocus
       {...props}
     />
   );

@@ -17,8 +17,10 @@ export interface TextFieldProps<Values extends FieldValues, Output>
       | 'autoCorrect'
       | 'autoFocus'
       | 'inputMode'
+      | 'keyboardType'
       | 'multiline'
       | 'placeholder'
+      | 'selectTextOnFocus'
     > {
   prefix?: string;
   suffix?: string;

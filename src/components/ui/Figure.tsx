@@ -8,6 +8,7 @@ const MAX_DISPLAY_LENGTH = 13;
 /** An amount or a percentage. It stays on one line and shrinks to fit. */
 export function Figure({
   variant = 'bodyStrong',
+  style,
   children,
   ...props
 }: TextProps & { children: string }) {
@@ -18,7 +19,7 @@ export function Figure({
       variant={fittedVariant}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={TABULAR_STYLE}
+      style={[TABULAR_STYLE, style]}
       {...props}
     >
       {children}

@@ -34,6 +34,15 @@ export function Section({ title, badge, action, children }: SectionProps) {
   );
 }
 
+/** Ends a ScreenList's header with the title of the rows that follow. */
+export function ListHeading(props: Omit<SectionProps, 'children'>) {
+  return (
+    <View className="-mb-3">
+      <Section {...props} />
+    </View>
+  );
+}
+
 /** A group of menu rows under a quiet label. */
 export function MenuSection({ title, children }: Pick<SectionProps, 'title' | 'children'>) {
   return (

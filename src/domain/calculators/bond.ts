@@ -17,7 +17,9 @@ export function calculateMonthlyInterest(principalCents: number, annualRatePct: 
 
 /** Returns the present value of 1 a month: (1 − (1 + r)^−n) / r, or n when the rate is 0. */
 export function calculateAnnuityFactor(monthlyRate: number, monthCount: number): number {
-  return monthlyRate === 0 ? monthCount : (1 - (1 + monthlyRate) ** -monthCount) / monthlyRate;
+  if (monthlyRate === 0) return monthCount;
+  // expm1 and log1p keep their precision when the rate is close to 0.
+  return -Math.expm1(-monthCount * Math.log1p(monthlyRate)) / monthlyRate;
 }
 
 /** Returns the monthly payment in cents: P·r / (1 − (1 + r)^−n), or P / n when the rate is 0. */

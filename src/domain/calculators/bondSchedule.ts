@@ -27,6 +27,7 @@ export interface ScheduleYear {
 }
 
 export interface BondSchedule {
+  principalCents: number;
   /** Excludes the extra payment. */
   paymentCents: number;
   payoffMonths: number;
@@ -97,6 +98,7 @@ export function calculateBondSchedule(inputs: BondInputs): BondSchedule {
 
   const totalInterestCents = interestTotalsCents[payoffMonths];
   return {
+    principalCents: inputs.principalCents,
     paymentCents: Math.round(paymentCents),
     payoffMonths,
     totalInterestCents,
@@ -115,4 +117,8 @@ export function compareBondSchedules(inputs: BondInputs): BondComparison {
     interestSavedCents: baseSchedule.totalInterestCents - schedule.totalInterestCents,
     monthsSaved: baseSchedule.payoffMonths - schedule.payoffMonths,
   };
+}
+
+export function hasSavings({ interestSavedCents, monthsSaved }: BondComparison): boolean {
+  return interestSavedCents > 0 || monthsSaved > 0;
 }

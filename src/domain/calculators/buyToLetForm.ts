@@ -50,6 +50,10 @@ export const buyToLetFormSchema = z.object({
 export type BuyToLetFormValues = z.input<typeof buyToLetFormSchema>;
 export type NamedDeal = DealFigures & { name: string };
 
+export function isDealValid(deal: z.input<typeof dealSchema>): boolean {
+  return dealSchema.safeParse(deal).success;
+}
+
 /** A deal whose purchase costs are empty uses the country's estimate for its price. */
 export function calculateDeals({
   country,

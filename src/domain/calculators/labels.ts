@@ -2,8 +2,9 @@ import { RESEARCH_DATE } from '@/constants/purchaseRules';
 import type { DutyRounding, FeeScale, PurchaseTax } from '@/constants/purchaseRules/types';
 import { MONTHS_PER_YEAR } from '@/domain/dates/calendar';
 import { formatDate, formatShortMonth } from '@/domain/dates/formatDate';
-import { formatPercent } from '@/domain/money/formatMoney';
+import { formatMoney, formatPercent } from '@/domain/money/formatMoney';
 import { formatCount, joinDetails } from '@/domain/text';
+import type { Currency } from '@/lib/api/types';
 import type { PropertyStress, StressFigures } from './stressTest';
 
 export const ROUNDING_LABELS: Record<DutyRounding, string> = {
@@ -21,6 +22,20 @@ export function formatDuration(monthCount: number): string {
   const monthsText = formatCount(monthCount % MONTHS_PER_YEAR, 'month');
   if (yearCount === 0) return monthsText;
   return monthCount % MONTHS_PER_YEAR === 0 ? yearsText : `${yearsText} ${monthsText}`;
+}
+
+export function formatTimeAhead(monthCount: number): string {
+  return monthCount === 0 ? 'Now' : `In ${formatDuration(monthCount)}`;
+}
+
+/** Only the last label of an axis carries the unit. */
+export function formatYearTick(year: number, lastYear: number): string {
+  if (year === 0) return 'Now';
+  return year === lastYear ? formatCount(year, 'yr') : String(year);
+}
+
+export function formatOptionalMoney(cents: number | null, currency: Currency): string {
+  return cents === null ? '—' : formatMoney(cents, currency);
 }
 
 export function describeTaxDates({ effectiveFrom, lastConfirmed }: PurchaseTax): string {

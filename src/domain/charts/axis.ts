@@ -32,3 +32,9 @@ export function spaceEvenly(first: number, last: number, count: number): number[
 export function normalizeToAxis(value: number, ticks: readonly number[]): number {
   return (value - ticks[0]) / (ticks[ticks.length - 1] - ticks[0]);
 }
+
+/** Returns how many evenly spaced labels from 0 to the integer span are integers or, failing that, halves. */
+export function chooseLabelCount(span: number): number {
+  const intervalCount = [4, 5, 3].find((count) => span % count === 0) ?? 2;
+  return intervalCount + 1;
+}

@@ -1,12 +1,7 @@
 import * as z from 'zod';
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { addMonths, MONTHS_PER_YEAR, type IsoDate } from '@/domain/dates/calendar';
-import {
-  defineAmountField,
-  defineDateField,
-  defineNumberField,
-  requireValue,
-} from '@/domain/forms/fields';
+import { defineAmountField, defineDateField, requireValue } from '@/domain/forms/fields';
 import { MAX_AMOUNT_CENTS, toCents, toDecimal } from '@/domain/money/cents';
 import { formatAmountInput } from '@/domain/money/formatMoney';
 import type { Currency, Draft } from '@/lib/api/types';
@@ -18,10 +13,13 @@ const MAX_GOAL_YEARS = 50;
 const MAX_PROPERTY_COUNT = 999;
 
 const amountTargetField = requireValue(defineAmountField(), 'Enter a target.');
-const countTargetField = requireValue(
-  defineNumberField(1, MAX_PROPERTY_COUNT, 0),
-  'Enter a target.',
-);
+// The typed target is kept when the metric changes, so a count is also read with digit grouping.
+const countTargetField = amountTargetField
+  .transform((cents) => cents / 100)
+  .refine(
+    (count) => Number.isInteger(count) && count >= 1 && count <= MAX_PROPERTY_COUNT,
+    `Enter a whole number from 1 to ${MAX_PROPERTY_COUNT}.`,
+  );
 
 /** Reverses toMetricValue. A portfolio total is clamped to the range that the API stores. */
 export function toMetricDecimal(metric: GoalMetric, value: number): string {

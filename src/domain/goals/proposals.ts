@@ -1,5 +1,8 @@
+import type { BondSchedule } from '@/domain/calculators/bondSchedule';
+import type { GrowthYear } from '@/domain/calculators/growth';
 import { addMonths, MONTHS_PER_YEAR, type IsoDate } from '@/domain/dates/calendar';
-import type { Draft } from '@/lib/api/types';
+import { calculateFigures } from '@/domain/portfolio/figures';
+import type { Draft, Property } from '@/lib/api/types';
 import { toMetricDecimal } from './goalForm';
 import type { GoalMetric, MetricValues } from './progress';
 
@@ -10,6 +13,23 @@ export interface GoalProposal {
   change: number;
   /** Defaults to one year. */
   monthCount?: number;
+}
+
+/** Repaying a bond turns its principal into equity. */
+export function proposeBondGoal({ principalCents, payoffMonths }: BondSchedule): GoalProposal {
+  return { metric: 'equity', change: principalCents, monthCount: payoffMonths };
+}
+
+/** ownedProperties are those in the projection whose present value the portfolio already counts. */
+export function proposeGrowthGoal(
+  finalYear: GrowthYear,
+  ownedProperties: readonly Property[],
+): GoalProposal {
+  return {
+    metric: 'portfolio_value',
+    change: finalYear.valueCents - calculateFigures(ownedProperties).valueCents,
+    monthCount: finalYear.year * MONTHS_PER_YEAR,
+  };
 }
 
 /** A deal that adds no cash flow would give a goal that is already achieved, so it adds a property. */

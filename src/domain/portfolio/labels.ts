@@ -1,4 +1,5 @@
 import type { Vocabulary } from '@/constants/countries';
+import { toOptions } from '@/domain/forms/fields';
 import { capitalizeText } from '@/domain/text';
 import type { Owner, Property } from '@/lib/api/types';
 
@@ -13,6 +14,11 @@ export const RENTAL_TYPE_LABELS: Record<Property['rentalType'], string> = {
   short: 'Short-term',
   none: 'Not let',
 };
+
+export const REPAYMENT_OPTIONS = toOptions<Property['bondRepaymentType']>({
+  repayment: 'Repayment',
+  interest_only: 'Interest only',
+});
 
 export function getPropertyTypeLabels(vocabulary: Vocabulary): Record<Property['type'], string> {
   return {

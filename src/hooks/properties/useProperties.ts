@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { compareStrings, sortByName } from '@/domain/arrays';
-import { isHeld } from '@/domain/portfolio/figures';
+import { isHeld, listHeldProperties } from '@/domain/portfolio/figures';
 import { useRecords } from '@/hooks/records/useRecords';
-import type { Property, ValueHistory } from '@/lib/api/types';
+import type { Currency, Property, ValueHistory } from '@/lib/api/types';
 
 /** Returns the properties by name, with sold properties last. */
 export function useProperties(): Property[] {
@@ -12,6 +12,11 @@ export function useProperties(): Property[] {
       sortByName(properties).sort((left, right) => Number(isHeld(right)) - Number(isHeld(left))),
     [properties],
   );
+}
+
+export function useHeldProperties(currency: Currency): Property[] {
+  const properties = useRecords('properties');
+  return useMemo(() => listHeldProperties(properties, currency), [currency, properties]);
 }
 
 /** Returns a property's valuations, newest first. */

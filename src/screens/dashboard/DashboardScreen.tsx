@@ -10,6 +10,7 @@ import { CurrencySwitch } from '@/components/ledger/CurrencySwitch';
 import { OwnerFilter } from '@/components/owners/OwnerFilter';
 import { EmptyPortfolio } from '@/components/properties/EmptyPortfolio';
 import { FirstLoad } from '@/components/sync/FirstLoad';
+import { StillLookingSection } from '@/components/tools/StillLookingSection';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
 
 export function DashboardScreen() {
@@ -27,7 +28,12 @@ export function DashboardScreen() {
     >
       <ScreenScroll>
         {!isLoaded && <FirstLoad heights={[230, 120, 170]} />}
-        {isLoaded && !hasPortfolio && <EmptyPortfolio />}
+        {isLoaded && !hasPortfolio && (
+          <>
+            <EmptyPortfolio />
+            <StillLookingSection />
+          </>
+        )}
         {hasPortfolio && (
           <>
             <CurrencySwitch />

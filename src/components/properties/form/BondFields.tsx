@@ -7,15 +7,13 @@ import { AmountField, NumberField } from '@/components/forms/NumberFields';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { toOptions } from '@/domain/forms/fields';
 import { formatMoney } from '@/domain/money/formatMoney';
+import { REPAYMENT_OPTIONS } from '@/domain/portfolio/labels';
 import { previewBondPayment } from '@/domain/portfolio/propertyForm';
 import { capitalizeText } from '@/domain/text';
 import { useCountry } from '@/hooks/account/useProfile';
 import { useBondTermPrefill } from '@/hooks/properties/useBondTermPrefill';
 import type { PropertyEditor } from '@/hooks/properties/usePropertyForm';
-
-const REPAYMENT_OPTIONS = toOptions({ repayment: 'Repayment', interest_only: 'Interest only' });
 
 export function BondFields(editor: PropertyEditor) {
   const { control } = editor.form;
