@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from deedbook.app import create_app
 from deedbook.auth.google import GoogleTokenVerifier, create_certificate_transport
+from deedbook.calendar_links.network import SystemFeedNetwork
 from deedbook.clock import SystemClock
 from deedbook.database import connect_database
 from deedbook.services import Services
@@ -16,6 +17,7 @@ def create_production_app() -> FastAPI:
         settings=settings,
         engine=connect_database(settings.database_url),
         clock=SystemClock(),
+        feed_network=SystemFeedNetwork(),
         token_verifier=GoogleTokenVerifier(
             settings.google_client_ids, create_certificate_transport()
         ),

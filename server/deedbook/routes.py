@@ -3,6 +3,8 @@ from fastapi import APIRouter
 from deedbook.accounts.router import router as accounts_router
 from deedbook.auth.router import router as auth_router
 from deedbook.billing.router import router as billing_router
+from deedbook.bookings.router import router as bookings_router
+from deedbook.calendar_links.router import router as calendar_links_router
 from deedbook.contacts.router import router as contacts_router
 from deedbook.documents.router import router as documents_router
 from deedbook.errors import FieldErrorResponse
@@ -23,6 +25,8 @@ api_router = APIRouter(responses={422: {"model": FieldErrorResponse}})
 api_router.include_router(accounts_router)
 api_router.include_router(auth_router)
 api_router.include_router(billing_router)
+api_router.include_router(bookings_router)
+api_router.include_router(calendar_links_router)
 api_router.include_router(contacts_router)
 api_router.include_router(documents_router)
 api_router.include_router(goals_router)

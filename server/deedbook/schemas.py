@@ -66,7 +66,9 @@ SortOrder = Annotated[int, Field(ge=-1_000_000, le=1_000_000)]
 MonthNumber = Annotated[int, Field(ge=1, le=12)]
 # Limited to the days that every month has.
 DayOfMonth = Annotated[int, Field(ge=1, le=28)]
-CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2200, 1, 1))]
+MIN_DATE = date(1900, 1, 1)
+MAX_DATE = date(2200, 1, 1)
+CalendarDate = Annotated[date, Field(ge=MIN_DATE, le=MAX_DATE)]
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 Timestamp = Annotated[

@@ -8,6 +8,7 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
 from deedbook.auth.identity import TokenVerifier
+from deedbook.calendar_links.network import FeedNetwork
 from deedbook.clock import Clock
 from deedbook.settings import Settings
 
@@ -19,6 +20,7 @@ class Services:
     settings: Settings
     engine: Engine
     clock: Clock
+    feed_network: FeedNetwork
     token_verifier: TokenVerifier
 
     @cached_property

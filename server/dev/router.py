@@ -1,6 +1,6 @@
 """Controls for end-to-end tests."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from deedbook.accounts.models import SubscriptionStatus
 from deedbook.accounts.service import lock_account
@@ -12,6 +12,7 @@ from deedbook.schemas import ApiModel, Timestamp
 from deedbook.services import ServicesDep
 from deedbook.sync.events import publish_profile_change
 from dev.stand_ins.clock import AdjustableClock
+from dev.stand_ins.feed_network import FeedResponse, MemoryFeedNetwork
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 
@@ -22,6 +23,16 @@ class ClockUpdate(ApiModel):
 
 class SubscriptionUpdate(ApiModel):
     status: SubscriptionStatus
+
+
+@router.put("/calendars/{name}", status_code=204)
+async def publish_calendar(
+    name: str, request: Request, services: ServicesDep, delay_seconds: float = 0
+) -> None:
+    assert isinstance(services.feed_network, MemoryFeedNetwork)
+    services.feed_network.responses[name] = FeedResponse(
+        await request.body(), delay_seconds=delay_seconds
+    )
 
 
 @router.put("/clock", status_code=204)

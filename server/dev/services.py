@@ -5,7 +5,9 @@ from sqlalchemy import Engine
 
 from deedbook.services import Services
 from deedbook.settings import Settings
+from dev.demo.bookings import build_demo_feeds
 from dev.stand_ins.clock import AdjustableClock
+from dev.stand_ins.feed_network import MemoryFeedNetwork
 from dev.stand_ins.token_verifier import DevTokenVerifier
 
 
@@ -20,9 +22,11 @@ def create_dev_services(
         media_directory=media_directory,
         scheduler_enabled=scheduler_enabled,
     )
+    clock = AdjustableClock()
     return Services(
         settings=settings,
         engine=engine,
-        clock=AdjustableClock(),
+        clock=clock,
+        feed_network=MemoryFeedNetwork(build_demo_feeds(clock.get_now().date())),
         token_verifier=DevTokenVerifier(),
     )

@@ -9,6 +9,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
 import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
+import { BookingFormScreen } from '@/screens/bookings/BookingFormScreen';
+import { CalendarLinkFormScreen } from '@/screens/bookings/CalendarLinkFormScreen';
+import { CalendarLinksScreen } from '@/screens/bookings/CalendarLinksScreen';
+import { PropertyBookingsScreen } from '@/screens/bookings/PropertyBookingsScreen';
 import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
 import { OwnerFormScreen } from '@/screens/owners/OwnerFormScreen';
@@ -72,8 +76,10 @@ export function RootNavigator() {
         <Stack.Screen name="BuyToLet" component={BuyToLetScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="Growth" component={GrowthScreen} />
+        <Stack.Screen name="CalendarLinks" component={CalendarLinksScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
+        <Stack.Screen name="PropertyBookings" component={PropertyBookingsScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
         <Stack.Screen name="PurchaseCosts" component={PurchaseCostsScreen} />
         <Stack.Screen name="StressTest" component={StressTestScreen} />
@@ -87,6 +93,8 @@ export function RootNavigator() {
         </Stack.Group>
 
         <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="BookingForm" component={BookingFormScreen} />
+          <Stack.Screen name="CalendarLinkForm" component={CalendarLinkFormScreen} />
           <Stack.Screen name="GoalForm" component={GoalFormScreen} />
           <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -7,7 +7,7 @@ import type { CollectionName, Draft } from '@/lib/api/types';
 /** draft is a whole record to edit, or the fields that a new record starts with. */
 export type FormParams<Name extends CollectionName> = { draft?: Partial<Draft<Name>> } | undefined;
 
-export type AccountingView = 'transactions';
+export type AccountingView = 'transactions' | 'bookings';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -20,6 +20,9 @@ export type TabParams = {
 export type RootParams = {
   BondCalculator: undefined;
   BuyToLet: undefined;
+  BookingForm: FormParams<'bookings'>;
+  CalendarLinkForm: FormParams<'calendarLinks'>;
+  CalendarLinks: { propertyId: string } | undefined;
   GoalForm: FormParams<'goals'>;
   Goals: undefined;
   Growth: undefined;
@@ -27,6 +30,7 @@ export type RootParams = {
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
   Paywall: undefined;
+  PropertyBookings: { propertyId: string };
   PropertyDetail: { propertyId: string };
   PropertyForm: FormParams<'properties'>;
   PurchaseCosts: undefined;

@@ -12,6 +12,8 @@ export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } =
   goals: {},
   owners: {},
   properties: {},
+  bookings: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  calendarLinks: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
   vaultTabs: {},
   contacts: {},
   documents: {},

@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { createBookingDraft } from '@/domain/bookings/bookingForm';
+import { countDays } from '@/domain/dates/calendar';
 import { createTransactionDraft } from '@/domain/ledger/transactionForm';
 import { createOwnerDraft } from '@/domain/portfolio/ownerForm';
 import { createPropertyDraft } from '@/domain/portfolio/propertyForm';
-import type { Goal, Owner, Profile, Property, Transaction, ValueHistory } from '@/lib/api/types';
+import type {
+  Booking,
+  Goal,
+  Owner,
+  Profile,
+  Property,
+  Transaction,
+  ValueHistory,
+} from '@/lib/api/types';
 
 export const TODAY = '2027-01-08';
 export const NOW_MS = new Date(`${TODAY}T12:00:00`).getTime();
@@ -59,6 +69,22 @@ export function buildTransaction(
     ownerId: property.ownerId,
     category: 'repairs',
     amount: '1250.00',
+    ...fields,
+  };
+}
+
+export function buildBooking(
+  property: Property,
+  start: string,
+  end: string,
+  fields: Partial<Booking> = {},
+): Booking {
+  return {
+    ...createBookingDraft(randomUUID(), start),
+    ...SYNC_FIELDS,
+    propertyId: property.id,
+    end,
+    nights: countDays(start, end),
     ...fields,
   };
 }

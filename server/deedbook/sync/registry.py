@@ -3,6 +3,9 @@
 from collections.abc import Callable
 from typing import Any
 
+from deedbook.bookings.posting import post_booking_transactions
+from deedbook.bookings.service import BOOKINGS
+from deedbook.calendar_links.service import CALENDAR_LINKS
 from deedbook.contacts.service import CONTACTS
 from deedbook.documents.service import DOCUMENTS
 from deedbook.goals.service import GOALS
@@ -19,6 +22,8 @@ from deedbook.vault_tabs.service import VAULT_TABS
 
 # The keys are those of `changes` in the GET /sync response.
 COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
+    "bookings": BOOKINGS,
+    "calendarLinks": CALENDAR_LINKS,
     "contacts": CONTACTS,
     "documents": DOCUMENTS,
     "goals": GOALS,
@@ -35,4 +40,5 @@ COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
 # Each handler runs once before every commit, in this order, and reads writer.list_changes().
 CHANGE_HANDLERS: list[Callable[[AccountWriter], None]] = [
     reassign_transaction_owners,
+    post_booking_transactions,
 ]

@@ -49,9 +49,6 @@ def generate_month_entries(
     ]
     if property_row.rental_type == "long":
         entries.append(DemoEntry(1, "income", "rent", rent))
-    else:
-        takings = rent * random.randint(60, 115) / 100
-        entries.append(DemoEntry(6, "income", "short_stay", takings, "Direct guests"))
     if random.random() < 0.3:
         repair_cost = random.randrange(450, 6000, 50)
         entries.append(DemoEntry(7, "expense", "repairs", repair_cost, random.choice(REPAIR_NOTES)))

@@ -11,6 +11,7 @@ from deedbook.accounts.service import update_profile
 from deedbook.auth.service import upsert_account
 from deedbook.services import Services
 from deedbook.sync.transaction import begin_write
+from dev.demo.bookings import seed_bookings
 from dev.demo.goals import seed_goals
 from dev.demo.ledger import seed_ledger
 from dev.demo.portfolio import seed_portfolio
@@ -49,3 +50,4 @@ def seed_records(services: Services, account_id: UUID) -> None:
         seed_portfolio(writer)
         seed_goals(writer)
         seed_ledger(writer)
+        seed_bookings(writer)

@@ -29,11 +29,17 @@ export const TransactionRow = memo(function TransactionRow({
   const isPending = useIsPending(transaction.id);
   const { category, currency, date, kind, note, source } = transaction;
   const isIncome = kind === 'income';
+  const booking = useRecord('bookings', source === 'booking' ? transaction.sourceRef : null);
+
+  function openForm(): void {
+    if (booking) navigate('BookingForm', { draft: booking });
+    else navigate('TransactionForm', { draft: transaction });
+  }
 
   return (
     <Pressable
       role="button"
-      onPress={() => navigate('TransactionForm', { draft: transaction })}
+      onPress={openForm}
       className="flex-row items-center gap-3 py-3 active:opacity-60"
     >
       <IconTile icon={getCategoryIcon(category)} tone={isIncome ? 'positive' : 'neutral'} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { PropertyBookingsRow } from '@/components/bookings/PropertyBookingsRow';
 import { PropertyLedgerRow } from '@/components/ledger/PropertyLedgerRow';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,6 +19,7 @@ export function PropertyLinks({ property }: { property: Property }) {
     <>
       <ListCard>
         <PropertyLedgerRow property={property} />
+        <PropertyBookingsRow propertyId={propertyId} />
       </ListCard>
       <ListCard>
         <ListRow

@@ -61,6 +61,11 @@ export function getYear(date: IsoDate | IsoMonth): number {
   return Number(date.slice(0, 4));
 }
 
+export function getMonthRange(month: IsoMonth): DateRange {
+  const start = `${month}-01`;
+  return { start, end: addDays(`${getMonth(addDays(start, 31))}-01`, -1) };
+}
+
 /** Returns every month that range touches. */
 export function listMonths({ start, end }: DateRange): IsoMonth[] {
   const months: IsoMonth[] = [];

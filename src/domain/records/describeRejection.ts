@@ -15,6 +15,7 @@ const FIELD_ERROR_TEXTS: Record<string, string | undefined> = {
   date_too_far: 'The date is more than a year ahead.',
   inspection_completed: 'The inspection is completed and locked. Reopen it, then retry.',
   fractional_count: 'The number of properties must be a whole number.',
+  duplicate_link: 'This property already has this link.',
   record_in_use: 'Other records still belong to it.',
   sale_before_purchase: 'The sale date is before the purchase date.',
 };

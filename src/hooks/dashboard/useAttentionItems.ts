@@ -1,10 +1,11 @@
+import { useBookingAttentionItems } from '@/hooks/bookings/useBookingAttentionItems';
 import type { AttentionItem } from './attentionItem';
 
 const TONE_ORDER: AttentionItem['tone'][] = ['negative', 'accent', 'primary'];
 
 /** Each feature contributes one hook that returns its items. */
 export function useAttentionItems(): AttentionItem[] {
-  const itemsByFeature: AttentionItem[][] = [];
+  const itemsByFeature: AttentionItem[][] = [useBookingAttentionItems()];
   return itemsByFeature
     .flat()
     .sort((left, right) => TONE_ORDER.indexOf(left.tone) - TONE_ORDER.indexOf(right.tone));

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { countTransactions } from '@/domain/ledger/ledger';
+import { usePropertyBookings } from '@/hooks/bookings/useBookings';
 import { useAppSelector } from '@/hooks/records/useRecords';
 import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
 import { useValuations } from './useProperties';
@@ -20,6 +21,7 @@ export function usePropertyTransactionCount(propertyId: string): number {
 export function usePropertyDependents(propertyId: string): { count: number; noun: string }[] {
   return [
     { count: usePropertyTransactionCount(propertyId), noun: 'transaction' },
+    { count: usePropertyBookings(propertyId).length, noun: 'booking' },
     { count: useValuations(propertyId).length, noun: 'valuation' },
   ].filter(({ count }) => count > 0);
 }

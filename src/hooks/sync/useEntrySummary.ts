@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PLATFORM_LABELS, STATUS_LABELS } from '@/domain/bookings/labels';
 import { formatDate } from '@/domain/dates/formatDate';
 import { formatGoalTitle } from '@/domain/goals/labels';
 import { getCategoryLabel } from '@/domain/ledger/categories';
@@ -23,6 +24,22 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
   if (entry.operation === 'updateProfile') return { title: 'Settings', detail: 'Your account' };
   const { collection, record } = entry;
   switch (collection) {
+    case 'bookings':
+      return {
+        title: `${PLATFORM_LABELS[record.platform]} booking`,
+        detail: joinDetails(
+          formatDate(record.start),
+          STATUS_LABELS[record.status],
+          record.amount && formatAmountInput(toCents(record.amount)),
+        ),
+        openForm: () => navigate('BookingForm', { draft: record }),
+      };
+    case 'calendarLinks':
+      return {
+        title: 'Calendar link',
+        detail: PLATFORM_LABELS[record.platform],
+        openForm: () => navigate('CalendarLinkForm', { draft: record }),
+      };
     case 'contacts':
       return { title: record.name, detail: 'Contact' };
     case 'documents':

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 import type { AccountingView, TabScreenProps } from '@/navigation/routes';
+import { BookingsView } from '@/screens/bookings/BookingsView';
 import { TransactionsView } from './TransactionsView';
 
 const VIEWS: Record<AccountingView, ComponentType> = {
+  bookings: BookingsView,
   transactions: TransactionsView,
 };
 

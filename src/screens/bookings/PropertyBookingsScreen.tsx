@@ -1,0 +1,21 @@
+import { BookingActions } from '@/components/bookings/BookingActions';
+import { BookingList } from '@/components/bookings/BookingList';
+import { RecordGate } from '@/components/layout/RecordGate';
+import { Screen } from '@/components/layout/Screen';
+import { useAppSelector } from '@/hooks/records/useRecords';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectBookingsToReview } from '@/store/bookingSelectors';
+
+export function PropertyBookingsScreen({ route }: ScreenProps<'PropertyBookings'>) {
+  const { propertyId } = route.params;
+  const bookingsToReview = useAppSelector(selectBookingsToReview).filter(
+    (booking) => booking.propertyId === propertyId,
+  );
+  return (
+    <Screen title="Bookings" actions={<BookingActions propertyId={propertyId} />}>
+      <RecordGate collection="properties" id={propertyId}>
+        {(property) => <BookingList property={property} bookingsToReview={bookingsToReview} />}
+      </RecordGate>
+    </Screen>
+  );
+}
