@@ -29,7 +29,9 @@ test.describe('demo portfolio', () => {
       'Interest rate': '11',
     });
     await captureScreen(page, 'bond', 1600);
-    await fillFields(page, { Term: '41' });
+    await fillFields(page, { 'Lump sum': '1000000' });
+    await captureScreen(page, 'bond-settled');
+    await fillFields(page, { 'Lump sum': '', Term: '41' });
     await captureScreen(page, 'bond-invalid');
     await pressButton(page, 'Back');
 

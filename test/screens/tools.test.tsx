@@ -43,7 +43,7 @@ describe('calculators', () => {
 
   it('flags the deposit when the price falls below it', async () => {
     await openTool(/Compare deals/);
-    await fillFields({ Price: '100000' });
+    await fillFields({ Deposit: '300000', Price: '100000' });
     expect(await screen.findByText('Enter no more than the price.')).toBeOnTheScreen();
   });
 

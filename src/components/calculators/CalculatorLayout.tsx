@@ -35,7 +35,7 @@ export function CalculatorLayout({
         {summary}
         <View className="-my-1.5 flex-row items-center justify-between gap-3 pl-1">
           <Text variant="captionMedium" color="muted" className="shrink">
-            {source.property || source.portfolio ? 'Using figures from' : 'Example figures for'}
+            {source.property || source.portfolio ? 'Starting from' : 'Assumptions for'}
           </Text>
           <FilterChip
             label="Start from"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatCompactAmount } from '@/domain/money/formatMoney';
 
@@ -14,6 +14,23 @@ export const HIDDEN_AXES = {
   xAxis: { lineWidth: 0, tickCount: 0, labelOffset: 0 },
   yAxis: [{ lineWidth: 0, tickCount: 0, labelOffset: 0 }],
 };
+
+const Y_LABEL_WIDTH = 44;
+const TICK_LABEL_WIDTH = 64;
+const BAND_LABEL_STYLE: TextStyle = { flex: 1, textAlign: 'center' };
+
+/** Centres an inner label under its value. The first and last stay at the plot's edges. */
+function getTickLabelStyle(index: number, labelCount: number): TextStyle | undefined {
+  if (index === 0 || index === labelCount - 1) return undefined;
+  return {
+    position: 'absolute',
+    bottom: 0,
+    left: `${(index / (labelCount - 1)) * 100}%`,
+    width: TICK_LABEL_WIDTH,
+    marginLeft: -TICK_LABEL_WIDTH / 2,
+    textAlign: 'center',
+  };
+}
 
 interface ChartFrameProps {
   /** The chart's text alternative. */
@@ -50,16 +67,25 @@ export function ChartFrame({
         {yTicksCents.map((tick) => (
           <View key={tick} className="flex-row items-center">
             <View className={`h-px flex-1 ${isOnSummary ? 'bg-summary-inset' : 'bg-border'}`} />
-            <Text {...labelProps} className="w-11 text-right">
+            <Text {...labelProps} className="text-right" style={{ width: Y_LABEL_WIDTH }}>
               {formatCompactAmount(tick)}
             </Text>
           </View>
         ))}
-        <View className="absolute bottom-0 left-0 right-11 top-0">{children}</View>
+        <View className="absolute bottom-0 left-0 top-0" style={{ right: Y_LABEL_WIDTH }}>
+          {children}
+        </View>
       </View>
-      <View className="mr-11 flex-row justify-between pt-0.5">
+      <View
+        className="flex-row justify-between pt-0.5"
+        style={{ marginRight: Y_LABEL_WIDTH + (hasBands ? 0 : PLOT_INSET) }}
+      >
         {xLabels.map((label, index) => (
-          <Text key={index} {...labelProps} className={hasBands ? 'flex-1 text-center' : ''}>
+          <Text
+            key={index}
+            {...labelProps}
+            style={hasBands ? BAND_LABEL_STYLE : getTickLabelStyle(index, xLabels.length)}
+          >
             {label}
           </Text>
         ))}

@@ -22,7 +22,7 @@ interface LineChartProps {
   description: string;
   /** At least two ascending values. */
   xValues: number[];
-  /** One to three series, each with a value per x. The first carries the marker. */
+  /** One to three series, each with a value per x until it ends. The first carries the marker. */
   series: LineSeries[];
   formatXLabel: (x: number) => string;
   formatTooltip: (index: number) => string;
@@ -55,7 +55,7 @@ export function LineChart({
   const yTicksCents = calculateAxisTicks(includesZero ? [0, ...plottedCents] : plottedCents);
   const data = xValues.map((x, index) => {
     const [first, second = first, third = first] = series.map(({ valuesCents }) =>
-      normalizeToAxis(valuesCents[index], yTicksCents),
+      index < valuesCents.length ? normalizeToAxis(valuesCents[index], yTicksCents) : null,
     );
     return { x, first, second, third };
   });

@@ -16,6 +16,7 @@ import {
   rateField,
   repaymentTypeField,
   requiredAmountField,
+  resolveDeposit,
   termField,
 } from './fields';
 import { calculatePurchaseCosts } from './purchaseCosts';
@@ -31,7 +32,7 @@ const dealSchema = z
   .object({
     name: z.string(),
     priceCents: requiredAmountField,
-    depositCents: optionalAmountField,
+    depositCents: defineAmountField(),
     annualRatePct: rateField,
     termMonths: termField,
     repaymentType: repaymentTypeField,
@@ -40,7 +41,8 @@ const dealSchema = z
     costsCents: optionalAmountField,
     purchaseCostsCents: defineAmountField(),
   })
-  .refine(isDepositWithinPrice, DEPOSIT_ERROR);
+  .refine(isDepositWithinPrice, DEPOSIT_ERROR)
+  .transform((inputs) => ({ ...inputs, depositCents: resolveDeposit(inputs) }));
 
 export const buyToLetFormSchema = z.object({
   country: z.custom<CountryCode>(),
@@ -78,7 +80,7 @@ export function createBuyToLetFormValues(
   country: Country,
   property?: Property,
 ): BuyToLetFormValues {
-  const { priceCents, depositCents, loan } = getStartingFigures(country, property);
+  const { priceCents, depositInput, loan } = getStartingFigures(country, property);
   const rentCents = property
     ? toCents(property.monthlyRent)
     : calculateExampleRent(priceCents, country);
@@ -91,7 +93,7 @@ export function createBuyToLetFormValues(
       {
         name: DEAL_NAMES[0],
         priceCents: formatAmountInput(priceCents),
-        depositCents: formatAmountInput(depositCents),
+        depositCents: depositInput,
         annualRatePct: String(loan.annualRatePct),
         termMonths: toTermInput(loan.termMonths),
         repaymentType: loan.repaymentType,

@@ -5,13 +5,15 @@ import { PURCHASE_RULES } from '@/constants/purchaseRules';
 import { MONTHS_PER_YEAR } from '@/domain/dates/calendar';
 import { defineAmountField, defineNumberField, requireValue } from '@/domain/forms/fields';
 import { toCents } from '@/domain/money/cents';
+import { formatAmountInput } from '@/domain/money/formatMoney';
 import { toLoan } from '@/domain/portfolio/figures';
 import type { Property } from '@/lib/api/types';
 import type { Loan } from './loan';
 
 export const MAX_TERM_YEARS = 40;
 
-const EXAMPLE_LOAN_TO_VALUE = 0.8;
+/** The share of the price that an empty deposit field stands for. */
+export const DEFAULT_DEPOSIT_PCT = 20;
 
 export function toMonths(yearCount: number | null): number {
   return Math.round((yearCount ?? 0) * MONTHS_PER_YEAR);
@@ -29,18 +31,26 @@ export const termField = requireValue(
   'Enter a term.',
 ).transform(toMonths);
 
-export function isDepositWithinPrice(inputs: {
+interface PriceAndDeposit {
   priceCents: number;
-  depositCents: number;
-}): boolean {
-  return inputs.depositCents <= inputs.priceCents;
+  /** null for an empty field. */
+  depositCents: number | null;
+}
+
+export function resolveDeposit({ priceCents, depositCents }: PriceAndDeposit): number {
+  return depositCents ?? Math.round((priceCents * DEFAULT_DEPOSIT_PCT) / 100);
+}
+
+export function isDepositWithinPrice(inputs: PriceAndDeposit): boolean {
+  return resolveDeposit(inputs) <= inputs.priceCents;
 }
 
 export const DEPOSIT_ERROR = { path: ['depositCents'], message: 'Enter no more than the price.' };
 
 interface StartingFigures {
   priceCents: number;
-  depositCents: number;
+  /** The text of the deposit field. */
+  depositInput: string;
   loan: Loan;
 }
 
@@ -48,13 +58,14 @@ interface StartingFigures {
 export function getStartingFigures(country: Country, property?: Property): StartingFigures {
   const priceCents = toCents(property?.currentValue ?? PURCHASE_RULES[country.code].examplePrice);
   const typicalLoan: Loan = {
-    balanceCents: property ? 0 : Math.round(priceCents * EXAMPLE_LOAN_TO_VALUE),
+    balanceCents: property ? 0 : priceCents - resolveDeposit({ priceCents, depositCents: null }),
     annualRatePct: country.typicalBondRatePct,
     termMonths: toMonths(country.typicalBondTermYears),
     repaymentType: 'repayment',
   };
   const loan = property && hasBond(property) ? toLoan(property) : typicalLoan;
-  return { priceCents, depositCents: Math.max(0, priceCents - loan.balanceCents), loan };
+  const equityCents = Math.max(0, priceCents - loan.balanceCents);
+  return { priceCents, depositInput: property ? formatAmountInput(equityCents) : '', loan };
 }
 
 export function hasBond(property: Property): boolean {

@@ -31,7 +31,7 @@ export function formatTimeAhead(monthCount: number): string {
 /** Only the last label of an axis carries the unit. */
 export function formatYearTick(year: number, lastYear: number): string {
   if (year === 0) return 'Now';
-  return year === lastYear ? formatCount(year, 'yr') : String(year);
+  return year === lastYear ? `${year}y` : String(year);
 }
 
 export function formatOptionalMoney(cents: number | null, currency: Currency): string {

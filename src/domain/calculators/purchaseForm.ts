@@ -18,6 +18,7 @@ import {
   optionalAmountField,
   optionalPctField,
   requiredAmountField,
+  resolveDeposit,
 } from './fields';
 import { listPurchaseTaxes } from './purchaseCosts';
 import { applyTaxBand, getRegion, getScale, type DutySelection } from './transferDuty';
@@ -87,7 +88,7 @@ export const purchaseFormSchema = z
     isVatSale: z.boolean(),
     isForeignBuyer: z.boolean(),
     priceCents: requiredAmountField,
-    depositCents: optionalAmountField,
+    depositCents: defineAmountField(),
     taxes: z.array(taxSchema),
     rounding: z.custom<DutyRounding>(),
     legalFeePct: defineNumberField(0, 100),
@@ -95,7 +96,8 @@ export const purchaseFormSchema = z
     bondFeesCents: defineAmountField(),
     otherCostsCents: optionalAmountField,
   })
-  .refine(isDepositWithinPrice, DEPOSIT_ERROR);
+  .refine(isDepositWithinPrice, DEPOSIT_ERROR)
+  .transform((inputs) => ({ ...inputs, depositCents: resolveDeposit(inputs) }));
 
 export type PurchaseFormValues = z.input<typeof purchaseFormSchema>;
 export type TaxFormValues = z.input<typeof taxSchema>;
@@ -148,14 +150,14 @@ export function createPurchaseFormValues(
   country: Country,
   property?: Property,
 ): PurchaseFormValues {
-  const { priceCents, depositCents } = getStartingFigures(country, property);
+  const { priceCents, depositInput } = getStartingFigures(country, property);
   return {
     ...createRegionValues({ country: country.code }),
     country: country.code,
     isVatSale: false,
     isForeignBuyer: false,
     priceCents: formatAmountInput(priceCents),
-    depositCents: formatAmountInput(depositCents),
+    depositCents: depositInput,
     legalFeePct: '',
     deedsFeeCents: '',
     bondFeesCents: '',

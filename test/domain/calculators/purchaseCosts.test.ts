@@ -50,6 +50,15 @@ describe('calculatePurchaseCosts', () => {
   });
 });
 
+it('takes an empty deposit as 20% of the price', () => {
+  const values = {
+    ...createPurchaseFormValues(COUNTRIES.GB),
+    priceCents: '40,000',
+    depositCents: '',
+  };
+  expect(calculateForm(values).depositCents).toBe(8000_00);
+});
+
 describe('edited bands', () => {
   let values;
   beforeEach(() => {
@@ -93,7 +102,7 @@ describe('unedited bands', () => {
         ...createPurchaseFormValues(COUNTRIES[selection.country]),
         ...createRegionValues(selection),
         priceCents: String(price),
-        depositCents: '',
+        depositCents: '0',
       };
       expect(calculateForm(values)).toEqual(
         calculatePurchaseCosts({ ...selection, priceCents: price * 100, depositCents: 0 }),

@@ -26,11 +26,11 @@ export function BalanceChart({ comparison, currency }: BalanceChartProps) {
   const { schedule, baseSchedule } = comparison;
   const yearCount = baseSchedule.years.length;
   const yearEndMonths = baseSchedule.years.map(({ year }) => year * MONTHS_PER_YEAR);
-  const months = [...new Set([0, schedule.payoffMonths, ...yearEndMonths])].sort(
-    (left, right) => left - right,
-  );
-  const listBalances = ({ balancesCents }: BondSchedule): number[] =>
-    months.map((month) => balancesCents[month] ?? 0);
+  const months = [
+    ...new Set([0, schedule.payoffMonths, baseSchedule.payoffMonths, ...yearEndMonths]),
+  ].sort((left, right) => left - right);
+  const listBalances = ({ balancesCents, payoffMonths }: BondSchedule): number[] =>
+    months.filter((month) => month <= payoffMonths).map((month) => balancesCents[month]);
 
   const series: LineSeries[] = [
     { valuesCents: listBalances(schedule), color: 'chart', style: 'area' },
@@ -50,7 +50,7 @@ export function BalanceChart({ comparison, currency }: BalanceChartProps) {
         formatTooltip={(index) =>
           joinDetails(
             formatTimeAhead(months[index]),
-            formatMoney(series[0].valuesCents[index], currency),
+            formatMoney(series[0].valuesCents[index] ?? 0, currency),
           )
         }
       />

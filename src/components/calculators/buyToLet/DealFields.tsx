@@ -1,3 +1,4 @@
+import { DepositField } from '@/components/calculators/DepositField';
 import { SegmentedField } from '@/components/forms/ChoiceFields';
 import { FieldRow } from '@/components/forms/FieldFrame';
 import { AmountField, NumberField } from '@/components/forms/NumberFields';
@@ -8,8 +9,6 @@ import type { DealFigures } from '@/domain/calculators/buyToLet';
 import { getRegion } from '@/domain/calculators/transferDuty';
 import { formatAmountInput } from '@/domain/money/formatMoney';
 import { REPAYMENT_OPTIONS } from '@/domain/portfolio/labels';
-import { capitalizeText } from '@/domain/text';
-import { useCountry } from '@/hooks/account/useProfile';
 import type { DealsEditor } from '@/hooks/calculators/useDeals';
 import type { Currency } from '@/lib/api/types';
 
@@ -20,7 +19,6 @@ interface DealFieldsProps {
 }
 
 export function DealFields({ editor, deal, currency }: DealFieldsProps) {
-  const { vocabulary } = useCountry();
   const { form, selectedIndex, removeDeal } = editor;
   const { control, values } = form;
   const path = `deals.${selectedIndex}` as const;
@@ -30,11 +28,10 @@ export function DealFields({ editor, deal, currency }: DealFieldsProps) {
     <Card>
       <FieldRow>
         <AmountField {...amountProps} name={`${path}.priceCents`} label="Price" />
-        <AmountField
+        <DepositField
           {...amountProps}
           name={`${path}.depositCents`}
-          label={capitalizeText(vocabulary.buyerDeposit)}
-          placeholder="0"
+          depositCents={deal?.depositCents}
         />
       </FieldRow>
       <FieldRow>

@@ -47,11 +47,11 @@ export function DealBreakdown({ deal, currency }: { deal: DealFigures; currency:
       <Divider />
       <StatRow>
         <Stat label="Gross yield" value={formatPercent(deal.grossYieldPct)} />
+        <Stat label="Cash invested" value={formatMoney(deal.cashInvestedCents, currency)} />
         <Stat
           label="Break-even rent"
           value={formatOptionalMoney(deal.breakEvenRentCents, currency)}
         />
-        <Stat label="Cash invested" value={formatMoney(deal.cashInvestedCents, currency)} />
       </StatRow>
     </ChartCard>
   );

@@ -1,15 +1,13 @@
+import { DepositField } from '@/components/calculators/DepositField';
 import { SwitchField } from '@/components/forms/ChoiceFields';
 import { FieldRow } from '@/components/forms/FieldFrame';
 import { AmountField, NumberField } from '@/components/forms/NumberFields';
 import { SelectField } from '@/components/forms/SelectField';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { capitalizeText } from '@/domain/text';
-import { useCountry } from '@/hooks/account/useProfile';
 import type { PurchaseForm } from '@/hooks/calculators/usePurchaseForm';
 
 export function PurchaseFields({ form }: { form: PurchaseForm }) {
-  const { vocabulary } = useCountry();
   const { control, currency, region, regions, values, reloadRegion, reloadTaxes } = form;
   const userEnteredIndex = values.taxes.findIndex(({ published }) => published.isUserEntered);
 
@@ -17,12 +15,11 @@ export function PurchaseFields({ form }: { form: PurchaseForm }) {
     <Card>
       <FieldRow>
         <AmountField control={control} name="priceCents" label="Price" currency={currency} />
-        <AmountField
+        <DepositField
           control={control}
           name="depositCents"
-          label={capitalizeText(vocabulary.buyerDeposit)}
           currency={currency}
-          placeholder="0"
+          depositCents={form.costs?.depositCents}
           isLast
         />
       </FieldRow>
