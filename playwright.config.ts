@@ -18,7 +18,10 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'],
+    },
   },
   projects: [
     { name: 'flows', testMatch: 'flows/*.spec.ts' },

@@ -13,10 +13,23 @@ import { BookingFormScreen } from '@/screens/bookings/BookingFormScreen';
 import { CalendarLinkFormScreen } from '@/screens/bookings/CalendarLinkFormScreen';
 import { CalendarLinksScreen } from '@/screens/bookings/CalendarLinksScreen';
 import { PropertyBookingsScreen } from '@/screens/bookings/PropertyBookingsScreen';
+import { ContactFormScreen } from '@/screens/contacts/ContactFormScreen';
+import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { InspectionFormScreen } from '@/screens/inspections/InspectionFormScreen';
+import { InspectionItemFormScreen } from '@/screens/inspections/InspectionItemFormScreen';
+import { InspectionPhotoScreen } from '@/screens/inspections/InspectionPhotoScreen';
+import { InspectionScreen } from '@/screens/inspections/InspectionScreen';
+import { InspectionsScreen } from '@/screens/inspections/InspectionsScreen';
+import { RoomFormScreen } from '@/screens/inspections/RoomFormScreen';
+import { PhotoScreen } from '@/screens/media/PhotoScreen';
+import { UploadsScreen } from '@/screens/media/UploadsScreen';
 import { OwnerFormScreen } from '@/screens/owners/OwnerFormScreen';
 import { OwnersScreen } from '@/screens/owners/OwnersScreen';
+import { CaptionFormScreen } from '@/screens/photos/CaptionFormScreen';
+import { PropertyPhotoScreen } from '@/screens/photos/PropertyPhotoScreen';
+import { PropertyPhotosScreen } from '@/screens/photos/PropertyPhotosScreen';
 import { PropertyDetailScreen } from '@/screens/properties/PropertyDetailScreen';
 import { PropertyFormScreen } from '@/screens/properties/PropertyFormScreen';
 import { SaleFormScreen } from '@/screens/properties/SaleFormScreen';
@@ -24,6 +37,11 @@ import { ValuationFormScreen } from '@/screens/properties/ValuationFormScreen';
 import { ValueHistoryScreen } from '@/screens/properties/ValueHistoryScreen';
 import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { DocumentFormScreen } from '@/screens/vault/DocumentFormScreen';
+import { DocumentScreen } from '@/screens/vault/DocumentScreen';
+import { VaultScreen } from '@/screens/vault/VaultScreen';
+import { VaultTabFormScreen } from '@/screens/vault/VaultTabFormScreen';
+import { VaultTabsScreen } from '@/screens/vault/VaultTabsScreen';
 import { PaywallTrigger } from './PaywallTrigger';
 import { BondCalculatorScreen } from '@/screens/tools/BondCalculatorScreen';
 import { BuyToLetScreen } from '@/screens/tools/BuyToLetScreen';
@@ -39,6 +57,10 @@ const Stack = createNativeStackNavigator<RootParams>();
 const FULL_SCREEN_FORM_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 280,
+};
+const PHOTO_VIEWER_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'fade',
 };
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
@@ -74,33 +96,54 @@ export function RootNavigator() {
       >
         <Stack.Screen name="BondCalculator" component={BondCalculatorScreen} />
         <Stack.Screen name="BuyToLet" component={BuyToLetScreen} />
+        <Stack.Screen name="CalendarLinks" component={CalendarLinksScreen} />
+        <Stack.Screen name="Contacts" component={ContactsScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="Growth" component={GrowthScreen} />
-        <Stack.Screen name="CalendarLinks" component={CalendarLinksScreen} />
+        <Stack.Screen name="Inspection" component={InspectionScreen} />
+        <Stack.Screen name="Inspections" component={InspectionsScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
         <Stack.Screen name="PropertyBookings" component={PropertyBookingsScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+        <Stack.Screen name="PropertyPhotos" component={PropertyPhotosScreen} />
         <Stack.Screen name="PurchaseCosts" component={PurchaseCostsScreen} />
         <Stack.Screen name="StressTest" component={StressTestScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />
+        <Stack.Screen name="Uploads" component={UploadsScreen} />
         <Stack.Screen name="ValueHistory" component={ValueHistoryScreen} />
+        <Stack.Screen name="Vault" component={VaultScreen} />
+        <Stack.Screen name="VaultTabs" component={VaultTabsScreen} />
 
         <Stack.Group screenOptions={FULL_SCREEN_FORM_OPTIONS}>
           <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
         </Stack.Group>
 
+        <Stack.Group screenOptions={PHOTO_VIEWER_OPTIONS}>
+          <Stack.Screen name="InspectionPhoto" component={InspectionPhotoScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="PropertyPhoto" component={PropertyPhotoScreen} />
+        </Stack.Group>
+
         <Stack.Group screenOptions={SHEET_OPTIONS}>
           <Stack.Screen name="BookingForm" component={BookingFormScreen} />
           <Stack.Screen name="CalendarLinkForm" component={CalendarLinkFormScreen} />
+          <Stack.Screen name="CaptionForm" component={CaptionFormScreen} />
+          <Stack.Screen name="ContactForm" component={ContactFormScreen} />
+          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
           <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+          <Stack.Screen name="InspectionForm" component={InspectionFormScreen} />
+          <Stack.Screen name="InspectionItemForm" component={InspectionItemFormScreen} />
           <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="RoomForm" component={RoomFormScreen} />
           <Stack.Screen name="SaleForm" component={SaleFormScreen} />
           <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
           <Stack.Screen name="ValuationForm" component={ValuationFormScreen} />
+          <Stack.Screen name="VaultTabForm" component={VaultTabFormScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <PaywallTrigger />

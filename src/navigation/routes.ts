@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LedgerSelection } from '@/hooks/ledger/useLedger';
-import type { CollectionName, Draft } from '@/lib/api/types';
+import type { CollectionName, Draft, VaultTab } from '@/lib/api/types';
+import type { FileDescription } from '@/lib/services/sharing';
 
 /** draft is a whole record to edit, or the fields that a new record starts with. */
 export type FormParams<Name extends CollectionName> = { draft?: Partial<Draft<Name>> } | undefined;
@@ -19,29 +20,47 @@ export type TabParams = {
 
 export type RootParams = {
   BondCalculator: undefined;
-  BuyToLet: undefined;
   BookingForm: FormParams<'bookings'>;
+  BuyToLet: undefined;
   CalendarLinkForm: FormParams<'calendarLinks'>;
   CalendarLinks: { propertyId: string } | undefined;
+  CaptionForm: { photo: Draft<'propertyPhotos'> };
+  ContactForm: FormParams<'contacts'>;
+  Contacts: undefined;
+  Document: { documentId: string };
+  DocumentForm: { document: Draft<'documents'>; isJustAdded?: boolean };
   GoalForm: FormParams<'goals'>;
   Goals: undefined;
   Growth: undefined;
+  Inspection: { inspectionId: string };
+  InspectionForm: FormParams<'inspections'>;
+  InspectionItemForm: { item: Draft<'inspectionItems'> };
+  InspectionPhoto: { itemId: string; mediaId: string };
+  Inspections: { propertyId?: string } | undefined;
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
   Paywall: undefined;
+  Photo: { mediaId: string; title: string; file?: FileDescription };
   PropertyBookings: { propertyId: string };
   PropertyDetail: { propertyId: string };
   PropertyForm: FormParams<'properties'>;
+  PropertyPhoto: { propertyId: string; photoId: string };
+  PropertyPhotos: { propertyId: string };
   PurchaseCosts: undefined;
+  RoomForm: { inspectionId: string; roomName?: string };
   SaleForm: { propertyId: string };
   StressTest: undefined;
   SyncStatus: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TransactionForm: FormParams<'transactions'>;
   Transactions: { selection: LedgerSelection };
+  Uploads: undefined;
   ValuationForm: { propertyId: string; valuation?: Draft<'valueHistories'> };
   ValueHistory: { propertyId: string };
+  Vault: { propertyId?: string } | undefined;
+  VaultTabForm: { tab: VaultTab } | undefined;
+  VaultTabs: undefined;
 };
 
 export type ScreenProps<Route extends keyof RootParams> = NativeStackScreenProps<RootParams, Route>;

@@ -1,11 +1,13 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { reduceRecords } from './recordsSlice';
 import { syncSlice } from './syncSlice';
+import { uploadsSlice } from './uploadsSlice';
 import { viewSlice } from './viewSlice';
 
 const rootReducer = combineReducers({
   records: reduceRecords,
   sync: syncSlice.reducer,
+  uploads: uploadsSlice.reducer,
   view: viewSlice.reducer,
 });
 

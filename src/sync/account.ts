@@ -6,7 +6,9 @@ import type { TokenPair } from '@/lib/api/types';
 import type { SyncServices } from '@/lib/services/types';
 import { createStore, type AppStore } from '@/store/store';
 import { AccountStorage } from './accountStorage';
+import { MediaFiles } from './mediaFiles';
 import { SyncEngine } from './syncEngine';
+import { UploadQueue } from './uploadQueue';
 
 /** Everything that exists for as long as one account is signed in. */
 export interface Account {
@@ -15,7 +17,9 @@ export interface Account {
   storage: AccountStorage;
   client: AxiosInstance;
   sync: SyncEngine;
-  /** Stops all activity. The stored records and outbox stay for the account's next sign-in. */
+  media: MediaFiles;
+  uploads: UploadQueue;
+  /** Stops all activity. The stored records, files and queues stay for the account's next sign-in. */
   close(): Promise<void>;
   /** Stops all activity, and removes the account's data and tokens from the phone. */
   signOut(): Promise<void>;
@@ -35,10 +39,12 @@ export function openAccount(
   const store = createStore();
   const storage = new AccountStorage(keyValueStorage, id);
   const sync = new SyncEngine({ services, store, storage, client, session });
+  const media = new MediaFiles(services.fileStore, client, id);
+  const uploads = new UploadQueue({ services, store, storage, client, media });
 
   async function stopActivity(): Promise<void> {
     requests.abort();
-    await sync.stop();
+    await Promise.all([sync.stop(), uploads.stop()]);
   }
 
   async function close(): Promise<void> {
@@ -48,6 +54,7 @@ export function openAccount(
 
   async function signOut(): Promise<void> {
     await stopActivity();
+    await media.removeAllFiles();
     await sync.clearStorage();
     await storage.close();
     await tokenStorage.removeTokens();
@@ -55,6 +62,7 @@ export function openAccount(
     revokeTokens(createPublicClient(network), tokens).catch(() => undefined);
   }
 
+  uploads.start();
   sync.start();
-  return { id, store, storage, client, sync, close, signOut };
+  return { id, store, storage, client, sync, media, uploads, close, signOut };
 }

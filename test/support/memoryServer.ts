@@ -24,6 +24,7 @@ export class MemoryServer {
   profile: Profile;
   revision = 0;
   readonly records = mapCollections(() => new Map<string, SyncedRecord>());
+  readonly files = new Map<string, Uint8Array>();
   /** Each request as "METHOD /path". */
   readonly requests: string[] = [];
   /** Further routes, keyed by "METHOD /path". */
@@ -71,7 +72,11 @@ export class MemoryServer {
       this.dropsNextResponse = false;
       throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
     }
-    const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
+    const content =
+      body instanceof Uint8Array
+        ? { headers: { 'content-type': 'application/octet-stream' }, data: body }
+        : { headers: {}, data: JSON.stringify(body) };
+    const response = { status, statusText: '', config, ...content };
     if (status >= 400) throw new AxiosError(`status=${status}`, undefined, config, null, response);
     return response;
   };
@@ -89,7 +94,18 @@ export class MemoryServer {
     if (request === 'GET /sync') return this.readPage(config.params.since);
     if (request === 'PUT /profile')
       return [200, Object.assign(this.profile, JSON.parse(config.data))];
+    if (config.url?.startsWith('/media')) return this.routeMedia(config);
     return this.routeWrite(config);
+  }
+
+  private async routeMedia({ url = '', data }: InternalAxiosRequestConfig): Promise<Reply> {
+    const [, , id] = url.split('/');
+    if (id === 'usage') return [200, { usedBytes: 0, quotaBytes: 1024 ** 3 }];
+    if (id) return this.files.has(id) ? [200, this.files.get(id)] : [404];
+    if (this.profile.subscription === 'none') return [402];
+    const [[mediaId], [file]] = [data.getAll('mediaId'), data.getAll('file')];
+    this.files.set(mediaId, new Uint8Array(await file.arrayBuffer()));
+    return [200, { mediaId }];
   }
 
   private routeWrite({ method, url = '', data, params }: InternalAxiosRequestConfig): Reply {

@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { createServerBilling } from '@/lib/services/billing';
 import type { DateRequest } from '@/lib/services/datePicker';
 import type { Services } from '@/lib/services/types';
+import { createMediaServices } from './mediaServices';
 import type { MemoryServer } from './memoryServer';
 import { TestPhone } from './testPhone';
 
@@ -30,6 +31,7 @@ export async function renderApp(
 ): Promise<TestPhone> {
   const services: Services = {
     ...phone.services,
+    ...createMediaServices(),
     createBilling: createServerBilling,
     datePicker: { presentation: 'dialog', openDialog: openDateDialog },
     generateId: randomUUID,

@@ -4,6 +4,7 @@ import type { Socket } from '@/lib/services/network';
 import type { SyncServices } from '@/lib/services/types';
 import { selectRecords } from '@/store/recordSelectors';
 import { openAccount, type Account } from '@/sync/account';
+import { MemoryFileStore } from './memoryFileStore';
 import type { MemoryServer } from './memoryServer';
 import { MemoryStorage } from './memoryStorage';
 
@@ -13,6 +14,7 @@ afterEach(() => Promise.all(openAccounts.splice(0).map((account) => account.clos
 /** A phone's storage, clock and connection to a MemoryServer. launch() runs the real sync code on them. */
 export class TestPhone {
   readonly storage = new MemoryStorage();
+  readonly fileStore = new MemoryFileStore();
   readonly sockets: (Socket & { url: string })[] = [];
   readonly onRefreshRefused = jest.fn();
   readonly services: SyncServices;
@@ -25,6 +27,7 @@ export class TestPhone {
   constructor(server: MemoryServer) {
     this.tokens = server.issueTokens();
     this.services = {
+      fileStore: this.fileStore,
       keyValueStorage: this.storage,
       clock: {
         getNowMs: () => server.nowMs + this.clockSkewMs,

@@ -12,8 +12,11 @@ from deedbook.auth.service import upsert_account
 from deedbook.services import Services
 from deedbook.sync.transaction import begin_write
 from dev.demo.bookings import seed_bookings
+from dev.demo.contacts import seed_contacts
 from dev.demo.goals import seed_goals
+from dev.demo.inspections import seed_inspections
 from dev.demo.ledger import seed_ledger
+from dev.demo.media import seed_property_photos, seed_receipts, seed_vault, store_demo_files
 from dev.demo.portfolio import seed_portfolio
 from dev.stand_ins.token_verifier import build_dev_identity
 
@@ -46,8 +49,14 @@ def create_account(
 
 
 def seed_records(services: Services, account_id: UUID) -> None:
+    store_demo_files(services, account_id)
     with begin_write(services, account_id) as writer:
         seed_portfolio(writer)
+        seed_contacts(writer)
         seed_goals(writer)
+        seed_inspections(writer)
         seed_ledger(writer)
         seed_bookings(writer)
+        seed_property_photos(writer)
+        seed_receipts(writer)
+        seed_vault(writer)

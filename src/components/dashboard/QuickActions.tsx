@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { AddDocumentFlow } from '@/components/vault/AddDocumentFlow';
+import { useWriteDisclosure } from '@/hooks/subscription/useWriteDisclosure';
 
 interface QuickActionProps {
   icon: LucideIcon;
@@ -33,6 +37,7 @@ function QuickAction({ icon, label, accessibilityLabel, onPress }: QuickActionPr
 
 export function QuickActions() {
   const { navigate } = useNavigation();
+  const scan = useWriteDisclosure();
   return (
     <View className="flex-row">
       <QuickAction
@@ -47,6 +52,19 @@ export function QuickActions() {
         accessibilityLabel="Add expense"
         onPress={() => navigate('TransactionForm', { draft: { kind: 'expense' } })}
       />
+      <QuickAction
+        icon={Camera}
+        label="Scan"
+        accessibilityLabel="Scan a document"
+        onPress={scan.open}
+      />
+      <QuickAction
+        icon={ClipboardCheck}
+        label="Inspect"
+        accessibilityLabel="Start an inspection"
+        onPress={() => navigate('InspectionForm')}
+      />
+      {scan.isOpen && <AddDocumentFlow startsWithCamera onClose={scan.close} />}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { useAssignableOwners } from '@/hooks/owners/useOwners';
 import { useProperties } from '@/hooks/properties/useProperties';
 import { useToday } from '@/hooks/useToday';
 import { CategoryField } from './CategoryField';
+import { ReceiptField } from './ReceiptField';
 
 const KIND_OPTIONS = toOptions({ income: 'Income', expense: 'Expense' });
 
@@ -67,6 +68,7 @@ export function TransactionFields({
       )}
       <DateField control={control} name="date" label="Date" maxDate={getMaxRecordDate(today)} />
       <TextField control={control} name="note" label="Note" placeholder="Optional" isLast />
+      <ReceiptField control={control} name="receipt" />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { PendingLabel } from '@/components/sync/PendingLabel';
 import { Figure } from '@/components/ui/Figure';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatDayAndMonth } from '@/domain/dates/formatDate';
@@ -59,6 +61,11 @@ export const TransactionRow = memo(function TransactionRow({
           <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
             {joinDetails(formatDayAndMonth(date), (property ?? owner)?.name, note)}
           </Text>
+          {transaction.receiptMediaId !== null && (
+            <View role="img" aria-label="Has a receipt">
+              <Icon icon={Paperclip} color="muted" size={14} />
+            </View>
+          )}
           {isPending && <PendingLabel />}
           {!isPending && source !== 'manual' && (
             <Text variant="label" color="muted">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { PropertyArtwork } from '@/components/artwork/PropertyArtwork';
+import { PropertyCover } from '@/components/photos/PropertyCover';
 import { PendingLabel } from '@/components/sync/PendingLabel';
 import { Card } from '@/components/ui/Card';
 import { Figure, getDeficitColor, getSignColor } from '@/components/ui/Figure';
@@ -33,7 +33,7 @@ export const PropertyCard = memo(function PropertyCard({ property }: { property:
   return (
     <Card onPress={() => navigate('PropertyDetail', { propertyId: property.id })}>
       <View className="flex-row items-center gap-3">
-        <PropertyArtwork type={property.type} className="h-[68px] w-[68px] rounded-xl" />
+        <PropertyCover property={property} className="h-[68px] w-[68px] rounded-xl" />
         <View className="flex-1">
           <Text variant="bodyStrong" numberOfLines={2}>
             {property.name}

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { PropertyBookingsRow } from '@/components/bookings/PropertyBookingsRow';
+import { InspectionsRow } from '@/components/inspections/InspectionsRow';
 import { PropertyLedgerRow } from '@/components/ledger/PropertyLedgerRow';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { VaultRow } from '@/components/vault/VaultRow';
 import { formatDate } from '@/domain/dates/formatDate';
 import { isHeld } from '@/domain/portfolio/figures';
 import { useValuations } from '@/hooks/properties/useProperties';
@@ -20,6 +22,8 @@ export function PropertyLinks({ property }: { property: Property }) {
       <ListCard>
         <PropertyLedgerRow property={property} />
         <PropertyBookingsRow propertyId={propertyId} />
+        <VaultRow propertyId={propertyId} />
+        <InspectionsRow propertyId={propertyId} />
       </ListCard>
       <ListCard>
         <ListRow

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { ColorToken } from '@/constants/theme';
 import type { Option } from '@/domain/forms/fields';
@@ -59,10 +59,11 @@ export function Chip({
 }
 
 /** One line of chips that scrolls under its container's 16-point margins. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   return (
     <View className="-mx-4 -my-1">
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

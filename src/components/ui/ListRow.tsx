@@ -16,12 +16,23 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Shown in place of the chevron. */
   trailing?: ReactNode;
+  /** Shown under the detail. */
+  status?: ReactNode;
   onPress?: () => void;
 }
 
 const ROW_CLASS = 'min-h-12 flex-row items-center gap-3 py-3';
 
-export function ListRow({ title, detail, icon, tone, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  status,
+  onPress,
+}: ListRowProps) {
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -34,6 +45,7 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, onPress 
             {detail}
           </Text>
         ) : null}
+        {status}
       </View>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} color="muted" /> : trailing}
     </>

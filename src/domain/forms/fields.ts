@@ -47,6 +47,19 @@ export function defineRequiredTextField(
   return defineTextField(maxLength).min(1, requiredMessage);
 }
 
+/** Names that differ only in case count as the same. */
+export function defineUniqueNameField(noun: string, takenNames: readonly string[]): z.ZodString {
+  return defineRequiredTextField(`Enter a name for the ${noun}.`).refine(
+    (name) => takenNames.every((takenName) => takenName.toLowerCase() !== name.toLowerCase()),
+    `There’s already a ${noun} with this name.`,
+  );
+}
+
+/** Gives the chosen record's id, or null for the option ''. */
+export function defineOptionalIdField(): FieldSchema<string | null> {
+  return z.string().transform((id) => id || null);
+}
+
 /** Gives cents, or null for an empty field. */
 export function defineAmountField(): FieldSchema<number | null> {
   return z.string().transform((text, context) => {

@@ -12,6 +12,7 @@ import {
 import { toDecimal } from '@/domain/money/cents';
 import { getOwnerIdOn } from '@/domain/portfolio/ownership';
 import type { Currency, Draft, Property, TransactionKind } from '@/lib/api/types';
+import { getReceipt, type Receipt } from './receipts';
 
 type TransactionDraft = Draft<'transactions'>;
 
@@ -33,6 +34,7 @@ export function createTransactionFormSchema(
       ownerId: z.string(),
       date: requireValue(defineRecordDateField(today), 'Choose a date.'),
       note: defineTextField(MAX_NOTE_LENGTH),
+      receipt: z.custom<Receipt | null>(),
     })
     .refine((form) => form.propertyId !== NO_PROPERTY || form.ownerId !== '', {
       path: ['ownerId'],
@@ -78,6 +80,8 @@ export function toTransactionFormValues({
   ownerId,
   date,
   note,
+  receiptMediaId,
+  receiptMime,
 }: TransactionDraft): TransactionFormValues {
   return {
     kind,
@@ -87,6 +91,7 @@ export function toTransactionFormValues({
     ownerId,
     date,
     note,
+    receipt: getReceipt({ receiptMediaId, receiptMime }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useHasWriteAccess } from '@/hooks/subscription/useWriteAccess';
@@ -27,6 +27,8 @@ interface EditorFormOptions<Values, Output> {
   defaultValues: DefaultValues<Values>;
   /** Resolves to true once the values are saved. */
   onSave: (output: Output) => Promise<boolean>;
+  /** Called after a finished form has closed, for example to open the new record. */
+  onClosed?: () => void;
   /** false for a form that a lapsed member may use, such as a profile setting. */
   needsWriteAccess?: boolean;
 }
@@ -36,6 +38,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
   onSave,
+  onClosed,
   needsWriteAccess = true,
 }: EditorFormOptions<Values, Output>): EditorForm<Values, Output> {
   const navigation = useNavigation();
@@ -49,9 +52,14 @@ export function useEditorForm<Values extends FieldValues, Output>({
   // A ref, because a second tap can arrive before the next render.
   const isBusy = useRef(false);
 
+  const closeForm = useEffectEvent(() => {
+    navigation.goBack();
+    onClosed?.();
+  });
+
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (isFinished) closeForm();
+  }, [isFinished]);
 
   async function closeAfter(action: () => Promise<boolean>): Promise<void> {
     if (isBusy.current) return;

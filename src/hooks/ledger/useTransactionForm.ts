@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toReceiptFields } from '@/domain/ledger/receipts';
 import {
   assignProperty,
   createTransactionDraft,
@@ -11,6 +12,7 @@ import {
 import { isHeld } from '@/domain/portfolio/figures';
 import { buildWrite } from '@/domain/records/writes';
 import { useEditorForm, type EditorForm } from '@/hooks/forms/useEditorForm';
+import { useEnqueueFiles } from '@/hooks/media/useUploads';
 import { useActiveCurrency } from '@/hooks/records/useActiveCurrency';
 import { useRecord, useRecords, useRecordsById } from '@/hooks/records/useRecords';
 import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
@@ -35,6 +37,7 @@ export function useTransactionForm(
   const propertiesById = useRecordsById('properties');
   const heldProperties = useRecords('properties').filter(isHeld);
   const storedTransaction = useRecord('transactions', initialFields.id);
+  const enqueueFiles = useEnqueueFiles();
   const saveWrites = useSaveWrites();
   const deleteRecord = useDeleteRecord('transactions');
 
@@ -48,9 +51,10 @@ export function useTransactionForm(
   const form = useEditorForm({
     schema: createTransactionFormSchema(today, propertiesById),
     defaultValues: toTransactionFormValues(draft),
-    onSave: (fields) => {
+    onSave: async ({ receipt, ...fields }) => {
+      if (receipt?.newFile && !(await enqueueFiles([receipt.newFile]))) return false;
       const transaction = assignProperty(
-        { ...draft, ...fields },
+        { ...draft, ...fields, ...toReceiptFields(receipt) },
         propertiesById.get(fields.propertyId),
       );
       return saveWrites([buildWrite('save', 'transactions', transaction)], {

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { countTransactions } from '@/domain/ledger/ledger';
 import { usePropertyBookings } from '@/hooks/bookings/useBookings';
+import { useInspections } from '@/hooks/inspections/useInspections';
+import { usePropertyPhotos } from '@/hooks/photos/usePropertyPhotos';
 import { useAppSelector } from '@/hooks/records/useRecords';
 import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
 import { useValuations } from './useProperties';
@@ -23,5 +25,7 @@ export function usePropertyDependents(propertyId: string): { count: number; noun
     { count: usePropertyTransactionCount(propertyId), noun: 'transaction' },
     { count: usePropertyBookings(propertyId).length, noun: 'booking' },
     { count: useValuations(propertyId).length, noun: 'valuation' },
+    { count: useInspections(propertyId).length, noun: 'inspection' },
+    { count: usePropertyPhotos(propertyId).length, noun: 'photo' },
   ].filter(({ count }) => count > 0);
 }

@@ -41,9 +41,17 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
         openForm: () => navigate('CalendarLinkForm', { draft: record }),
       };
     case 'contacts':
-      return { title: record.name, detail: 'Contact' };
+      return {
+        title: record.name,
+        detail: 'Contact',
+        openForm: () => navigate('ContactForm', { draft: record }),
+      };
     case 'documents':
-      return { title: record.title, detail: 'Document' };
+      return {
+        title: record.title,
+        detail: 'Document',
+        openForm: () => navigate('DocumentForm', { document: record }),
+      };
     case 'goals':
       return {
         title: formatGoalTitle(record),

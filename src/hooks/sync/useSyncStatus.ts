@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAppSelector } from '@/hooks/records/useRecords';
+import { selectUploadCount } from '@/store/mediaSelectors';
 import type { SyncFailure } from '@/store/syncSlice';
 
 export const SYNC_FAILURE_MESSAGES: Record<SyncFailure, string> = {
@@ -17,8 +18,9 @@ export function useSyncFailure(): SyncFailure | null {
   return useAppSelector((state) => state.sync.failure);
 }
 
+/** Counts queued writes, and files that the server does not have yet. */
 export function useWaitingCount(): number {
-  return useAppSelector((state) => state.records.outbox.length);
+  return useAppSelector((state) => state.records.outbox.length + selectUploadCount(state));
 }
 
 export function useRejectedCount(): number {

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { PropertyArtwork } from '@/components/artwork/PropertyArtwork';
 import { RecordGate } from '@/components/layout/RecordGate';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
+import { PropertyHero } from '@/components/photos/PropertyHero';
 import { MonthlyFigures } from '@/components/properties/MonthlyFigures';
 import { OwnerHistory } from '@/components/properties/OwnerHistory';
 import { PropertyLinks } from '@/components/properties/PropertyLinks';
@@ -26,7 +26,7 @@ export function PropertyDetailScreen({ route, navigation }: ScreenProps<'Propert
           }
         >
           <ScreenScroll>
-            <PropertyArtwork type={property.type} className="h-40 rounded-2xl" />
+            <PropertyHero property={property} />
             <PropertyValueCard property={property} />
             {isHeld(property) && <MonthlyFigures property={property} />}
             <PropertyLinks property={property} />

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
+import { UploadsRow } from '@/components/media/UploadsRow';
 import { EntryRow } from '@/components/sync/EntryRow';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +23,7 @@ export function SyncStatusScreen() {
           <>
             <ListCard>
               <SyncStatusRow />
+              <UploadsRow />
             </ListCard>
             <Text variant="caption" color="muted">
               Every change is saved on this phone first, then sent to your account when there’s a

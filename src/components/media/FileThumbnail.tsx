@@ -1,0 +1,29 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TONES } from '@/components/ui/tones';
+import { isPhotoMime, PDF_MIME } from '@/domain/media/files';
+import { Thumbnail } from './MediaImage';
+
+const TILE_CLASS = 'h-12 w-12 rounded-xl';
+
+interface FileThumbnailProps {
+  mediaId: string;
+  mime: string;
+  extension: string;
+}
+
+/** A photo's picture, or a tile that names another file's type. */
+export function FileThumbnail({ mediaId, mime, extension }: FileThumbnailProps) {
+  if (isPhotoMime(mime)) return <Thumbnail mediaId={mediaId} className={TILE_CLASS} />;
+  const { className, color } = TONES[mime === PDF_MIME ? 'accent' : 'primary'];
+  return (
+    <View aria-hidden className={`items-center justify-center ${TILE_CLASS} ${className}`}>
+      <Icon icon={FileText} color={color} size={18} />
+      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+        {extension.toUpperCase()}
+      </Text>
+    </View>
+  );
+}

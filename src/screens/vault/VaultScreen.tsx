@@ -1,0 +1,97 @@
+import FolderCog from 'lucide-react-native/icons/folder-cog';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenContent';
+import { FirstLoad } from '@/components/sync/FirstLoad';
+import { Button } from '@/components/ui/Button';
+import { ListCardSlice } from '@/components/ui/Card';
+import { Chip, ChipRow, ChoiceChips } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { AddButton, IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { AddDocumentFlow } from '@/components/vault/AddDocumentFlow';
+import { DocumentRow } from '@/components/vault/DocumentRow';
+import { useIsLoaded, useRecord } from '@/hooks/records/useRecords';
+import { useWriteDisclosure } from '@/hooks/subscription/useWriteDisclosure';
+import { useVault } from '@/hooks/vault/useVault';
+import type { ScreenProps } from '@/navigation/routes';
+
+function VaultEmptyState({ isSearching, onAdd }: { isSearching: boolean; onAdd: () => void }) {
+  if (!useIsLoaded('documents')) return <FirstLoad heights={[290]} />;
+  if (isSearching)
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No documents match"
+        message="Try another word, or another tab."
+      />
+    );
+  return (
+    <EmptyState
+      icon={FolderLock}
+      title="No documents here yet"
+      message="Keep leases, title deeds and certificates at hand, even with no signal."
+    >
+      <Button icon={Plus} label="Add a document" onPress={onAdd} />
+    </EmptyState>
+  );
+}
+
+export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
+  const property = useRecord('properties', route.params?.propertyId);
+  const { documents, hasDocuments, tabOptions, tabId, selectTab, query, setQuery } = useVault(
+    property?.id,
+  );
+  const flow = useWriteDisclosure();
+  const isSearching = query !== '';
+
+  return (
+    <Screen
+      title={property ? 'Documents' : 'Vault'}
+      actions={
+        <>
+          <IconButton
+            icon={FolderCog}
+            label="Edit tabs"
+            onPress={() => navigation.navigate('VaultTabs')}
+          />
+          <AddButton label="Add document" onPress={flow.open} />
+        </>
+      }
+    >
+      <ScreenList
+        header={
+          <>
+            {(hasDocuments || isSearching) && (
+              <SearchField label={`Search ${property?.name ?? 'documents'}`} onSearch={setQuery} />
+            )}
+            <ChipRow>
+              <ChoiceChips options={tabOptions} value={tabId} onChange={selectTab} />
+              <Chip
+                role="button"
+                variant="active"
+                icon={Plus}
+                label="New tab"
+                onPress={() => navigation.navigate('VaultTabForm')}
+              />
+            </ChipRow>
+          </>
+        }
+        data={documents}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ListCardSlice isFirst={index === 0} isLast={index === documents.length - 1}>
+            <DocumentRow document={item} />
+          </ListCardSlice>
+        )}
+        ListEmptyComponent={<VaultEmptyState isSearching={isSearching} onAdd={flow.open} />}
+      />
+      {flow.isOpen && (
+        <AddDocumentFlow tabId={tabId} propertyId={property?.id} onClose={flow.close} />
+      )}
+    </Screen>
+  );
+}
