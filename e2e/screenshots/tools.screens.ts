@@ -102,3 +102,11 @@ test('goals with nine-digit amounts, overdue and offline', async ({ page, contex
   await pressButton(page, 'Save goal');
   await captureScreen(page, 'goals-offline');
 });
+
+test('a goal without a subscription', async ({ page }) => {
+  await openDashboard(page, await signIn('lapsed@example.com'));
+  await openTab(page, 'Tools');
+  await captureScreen(page, 'tools-read-only');
+  await pressButton(page, /equity/);
+  await captureScreen(page, 'goal-read-only');
+});

@@ -46,6 +46,7 @@ export function TextField<Values extends FieldValues, Output>({
   isLast,
   formatOnBlur,
   onEdit,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const { palette } = useTheme();
@@ -77,6 +78,8 @@ export function TextField<Values extends FieldValues, Output>({
           onChangeText={handleChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
+          // Off for an empty or focused field, so that a deferred selection cannot cover new text.
+          selectTextOnFocus={selectTextOnFocus && value !== '' && !isFocused}
           placeholderTextColor={palette.muted}
           cursorColor={palette.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

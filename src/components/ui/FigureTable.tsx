@@ -1,11 +1,14 @@
 import { ScrollView, useWindowDimensions, View, type TextStyle } from 'react-native';
 import type { ColorToken } from '@/constants/theme';
+import { sumBy } from '@/domain/arrays';
 import { Figure } from './Figure';
 import { Text } from './Text';
 
-// The average width of a character in an amount at the caption size, and the gap between columns.
-const CHARACTER_WIDTH = 7.2;
-const COLUMN_GAP = 8;
+// The average width of a character in an amount, by text variant.
+const CHARACTER_WIDTHS = { captionStrong: 7.2, small: 6.1 };
+const COLUMN_GAP = 10;
+// The screen margin and the card padding, on both sides.
+const HORIZONTAL_INSET = 64;
 
 export interface FigureCell {
   text: string;
@@ -24,24 +27,39 @@ interface FigureTableProps {
   rows: FigureRow[];
 }
 
-/** A table for use in a card. It scrolls sideways when its figures need more room. */
+const getMaxLength = (texts: string[]): number => Math.max(...texts.map((text) => text.length));
+
+/** A table for use in a card. Figures that need more room get a smaller size, and then scroll sideways. */
 export function FigureTable({ labelHeading, headings, rows }: FigureTableProps) {
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const hasLabelColumn = labelHeading !== undefined;
+  const labelLength = getMaxLength([labelHeading ?? '', ...rows.map(({ label }) => label)]);
+  const columnLengths = headings.map((heading, index) =>
+    getMaxLength([heading, ...rows.map(({ cells }) => cells[index].text)]),
+  );
 
-  function getColumnStyle(texts: string[]): TextStyle {
-    const characterCount = Math.max(...texts.map((text) => text.length));
-    return { width: characterCount * CHARACTER_WIDTH * fontScale + COLUMN_GAP, flexGrow: 1 };
-  }
+  const estimateWidth = (length: number, textVariant: keyof typeof CHARACTER_WIDTHS): number =>
+    length * CHARACTER_WIDTHS[textVariant] * fontScale + COLUMN_GAP;
+  const fullSizeWidth = sumBy(
+    hasLabelColumn ? [labelLength, ...columnLengths] : columnLengths,
+    (length) => estimateWidth(length, 'captionStrong'),
+  );
+  const variant = fullSizeWidth > windowWidth - HORIZONTAL_INSET ? 'small' : 'captionStrong';
 
-  const labelStyle = getColumnStyle([labelHeading ?? '', ...rows.map(({ label }) => label)]);
-  const columnStyles = headings.map((heading, index): TextStyle => ({
-    ...getColumnStyle([heading, ...rows.map(({ cells }) => cells[index].text)]),
+  const labelStyle: TextStyle = { width: estimateWidth(labelLength, variant) };
+  const columnStyles = columnLengths.map((length): TextStyle => ({
+    width: estimateWidth(length, variant),
+    flexGrow: 1,
     textAlign: hasLabelColumn ? 'right' : 'left',
   }));
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+    >
       <View className="grow gap-2.5">
         <View aria-hidden className="flex-row">
           {hasLabelColumn && (
@@ -70,15 +88,10 @@ export function FigureTable({ labelHeading, headings, rows }: FigureTableProps) 
               className="gap-0.5 border-t border-border pt-2.5"
             >
               {!hasLabelColumn && labelText}
-              <View className="flex-row">
+              <View className="flex-row items-center">
                 {hasLabelColumn && labelText}
                 {cells.map(({ text, color }, index) => (
-                  <Figure
-                    key={index}
-                    variant="captionStrong"
-                    color={color}
-                    style={columnStyles[index]}
-                  >
+                  <Figure key={index} variant={variant} color={color} style={columnStyles[index]}>
                     {text}
                   </Figure>
                 ))}

@@ -32,7 +32,7 @@ export function Stat({ label, value, color, dotColor, isEndAligned }: StatProps)
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className={`min-w-[31%] gap-0.5 ${isEndAligned ? 'items-end' : ''}`}
+      className={`min-w-[30%] gap-0.5 ${isEndAligned ? 'items-end' : ''}`}
     >
       <LegendLabel label={label} dotColor={dotColor} />
       <Figure color={color}>{value}</Figure>

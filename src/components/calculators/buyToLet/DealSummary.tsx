@@ -19,7 +19,7 @@ export function DealSummary({ deal, currency }: { deal?: DealFigures; currency: 
       color={getResultColor(deal?.cashFlowCents)}
       details={[
         { label: 'Net yield', value: deal && formatPercent(deal.netYieldPct) },
-        { label: 'Cash-on-cash return', value: deal && formatPercent(deal.cashOnCashPct) },
+        { label: 'Cash on cash', value: deal && formatPercent(deal.cashOnCashPct) },
       ]}
     />
   );
