@@ -81,8 +81,8 @@ export function BookingFields({ form: { control, getValues, setValue }, draft }:
         name="platformFee"
         label="Platform fee"
         currency={currency}
-        placeholder="Optional"
-        hint="Enter the amount above before this fee. The fee is posted as an expense."
+        placeholder="0"
+        hint="The amount above is before this fee, which is posted as an expense."
         isLast
       />
       <BookingNotices booking={{ ...draft, propertyId, start, end }} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useRequireWriteAccess } from '@/hooks/subscription/useWriteAccess';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useShowToast } from '@/hooks/useToast';
 import { syncCalendarLink } from '@/lib/api/calendarLinks';
@@ -14,10 +15,12 @@ export function useCalendarSync(): {
 } {
   const { client, sync } = useAccount();
   const isOnline = useIsOnline();
+  const requireWriteAccess = useRequireWriteAccess();
   const showToast = useShowToast();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function syncLinks(linkIds: string[]): Promise<void> {
+    if (!requireWriteAccess()) return;
     if (!isOnline) return showToast({ message: CALENDAR_OFFLINE_MESSAGE, isError: true });
     setIsSyncing(true);
     try {
