@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from deedbook.account_data.router import router as account_data_router
 from deedbook.accounts.router import router as accounts_router
 from deedbook.auth.router import router as auth_router
 from deedbook.billing.router import router as billing_router
@@ -16,12 +17,14 @@ from deedbook.media.router import router as media_router
 from deedbook.owners.router import router as owners_router
 from deedbook.properties.router import router as properties_router
 from deedbook.property_photos.router import router as property_photos_router
+from deedbook.recurring_bills.router import router as recurring_bills_router
 from deedbook.sync.router import router as sync_router
 from deedbook.transactions.router import router as transactions_router
 from deedbook.value_histories.router import router as value_histories_router
 from deedbook.vault_tabs.router import router as vault_tabs_router
 
 api_router = APIRouter(responses={422: {"model": FieldErrorResponse}})
+api_router.include_router(account_data_router)
 api_router.include_router(accounts_router)
 api_router.include_router(auth_router)
 api_router.include_router(billing_router)
@@ -37,6 +40,7 @@ api_router.include_router(media_router)
 api_router.include_router(owners_router)
 api_router.include_router(properties_router)
 api_router.include_router(property_photos_router)
+api_router.include_router(recurring_bills_router)
 api_router.include_router(sync_router)
 api_router.include_router(transactions_router)
 api_router.include_router(value_histories_router)

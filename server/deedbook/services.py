@@ -10,6 +10,8 @@ from sqlalchemy.orm import Session, sessionmaker
 from deedbook.auth.identity import TokenVerifier
 from deedbook.calendar_links.network import FeedNetwork
 from deedbook.clock import Clock
+from deedbook.encryption import EncryptedText
+from deedbook.mail.mailer import Mailer
 from deedbook.settings import Settings
 
 
@@ -20,8 +22,12 @@ class Services:
     settings: Settings
     engine: Engine
     clock: Clock
+    mailer: Mailer
     feed_network: FeedNetwork
     token_verifier: TokenVerifier
+
+    def __post_init__(self) -> None:
+        EncryptedText.set_secret(self.settings.encryption_secret)
 
     @cached_property
     def database(self) -> sessionmaker[Session]:

@@ -1,9 +1,10 @@
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, StringConstraints, ValidationError, field_validator
+from pydantic import EmailStr, Field, SecretStr, StringConstraints, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode
 
+LongSecret = Annotated[SecretStr, Field(min_length=32)]
 ClientId = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 
 
@@ -11,9 +12,17 @@ class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     database_url: str
-    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    jwt_secret: LongSecret
+    encryption_secret: LongSecret
     google_client_ids: Annotated[list[ClientId], NoDecode, Field(min_length=1)]
     billing_checkout_url: Annotated[str, Field(pattern=r"^https://.+\{userId\}")]
+    billing_event_secret: LongSecret
+    mail_from: EmailStr
+    smtp_host: Annotated[str, Field(min_length=1)]
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
     media_directory: Path
     media_quota_bytes: int = 5 * 1024**3
     access_token_lifetime_seconds: int = 15 * 60

@@ -8,6 +8,7 @@ from deedbook.settings import Settings
 from dev.demo.bookings import build_demo_feeds
 from dev.stand_ins.clock import AdjustableClock
 from dev.stand_ins.feed_network import MemoryFeedNetwork
+from dev.stand_ins.mailer import MemoryMailer
 from dev.stand_ins.token_verifier import DevTokenVerifier
 
 
@@ -19,6 +20,10 @@ def create_dev_services(
         jwt_secret=SecretStr("development-only-secret-for-signing-tokens"),
         google_client_ids=["development"],
         billing_checkout_url="https://checkout.example/?reference={userId}",
+        billing_event_secret=SecretStr("development-only-secret-for-billing-events"),
+        encryption_secret=SecretStr("development-only-secret-for-account-numbers"),
+        mail_from="deedbook@example.com",
+        smtp_host="smtp.example",
         media_directory=media_directory,
         scheduler_enabled=scheduler_enabled,
     )
@@ -26,6 +31,7 @@ def create_dev_services(
     return Services(
         settings=settings,
         engine=engine,
+        mailer=MemoryMailer(),
         clock=clock,
         feed_network=MemoryFeedNetwork(build_demo_feeds(clock.get_now().date())),
         token_verifier=DevTokenVerifier(),

@@ -7,6 +7,10 @@ REQUIRED_VARIABLES = {
     "JWT_SECRET": "s" * 32,
     "GOOGLE_CLIENT_IDS": "ios-client,android-client",
     "BILLING_CHECKOUT_URL": "https://checkout.example/?reference={userId}",
+    "BILLING_EVENT_SECRET": "b" * 32,
+    "ENCRYPTION_SECRET": "e" * 32,
+    "MAIL_FROM": "deedbook@example.com",
+    "SMTP_HOST": "smtp.example",
     "MEDIA_DIRECTORY": "media",
 }
 

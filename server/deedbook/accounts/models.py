@@ -34,3 +34,10 @@ class Account(Base):
     access_until: Mapped[datetime]
     # When set, it replaces the status that access_until implies.
     subscription_override: Mapped[SubscriptionStatus | None]
+    trial_ends_at: Mapped[datetime | None]
+    # The occurredAt of the last billing event that was applied.
+    billing_event_at: Mapped[datetime | None]
+
+    welcomed_at: Mapped[datetime | None]
+    # The access_until that the last reminder announced.
+    reminded_access_until: Mapped[datetime | None]

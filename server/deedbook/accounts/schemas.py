@@ -43,3 +43,5 @@ class Profile(ApiModel):
     is_moderator: bool
     subscription: SubscriptionStatus
     access_until: datetime
+    grace_until: datetime
+    is_trial: bool

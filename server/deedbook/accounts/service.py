@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from deedbook.accounts.models import Account
 from deedbook.accounts.schemas import Profile, ProfileWrite
-from deedbook.accounts.subscription import get_subscription_status
+from deedbook.accounts.subscription import GRACE_PERIOD, get_subscription_status, is_on_trial
 from deedbook.errors import UnauthorizedError
 from deedbook.schemas import Country, Currency
 
@@ -57,6 +57,8 @@ def build_profile(account: Account, now: datetime) -> Profile:
         is_moderator=account.is_moderator,
         subscription=get_subscription_status(account, now),
         access_until=account.access_until,
+        grace_until=account.access_until + GRACE_PERIOD,
+        is_trial=is_on_trial(account),
     )
 
 

@@ -14,6 +14,10 @@ def get_subscription_status(account: Account, now: datetime) -> SubscriptionStat
     return "grace" if now <= account.access_until + GRACE_PERIOD else "none"
 
 
+def is_on_trial(account: Account) -> bool:
+    return account.subscription_override is None and account.access_until == account.trial_ends_at
+
+
 def require_subscription(account: Account, now: datetime) -> None:
     if get_subscription_status(account, now) == "none":
         raise SubscriptionRequiredError("subscription=none does not allow this request")

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 from sqlalchemy import delete, func, update
 
 from deedbook.auth.models import AuthSession
@@ -6,18 +6,23 @@ from deedbook.auth.schemas import RefreshTokenRequest, SignInRequest, TokenPair
 from deedbook.auth.service import upsert_account
 from deedbook.auth.tokens import decode_session_id, issue_tokens
 from deedbook.errors import UnauthorizedError
+from deedbook.mail.mailer import try_send_mail
+from deedbook.mail.messages import build_welcome_mail
 from deedbook.services import ServicesDep
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/google")
-def sign_in(body: SignInRequest, services: ServicesDep) -> TokenPair:
+def sign_in(body: SignInRequest, services: ServicesDep, tasks: BackgroundTasks) -> TokenPair:
     identity = services.token_verifier.verify_token(body.id_token)
     with services.database.begin() as session:
         account = upsert_account(session, identity, services)
         auth_session = AuthSession(user_id=account.id)
         session.add(auth_session)
+        if account.welcomed_at is None:
+            account.welcomed_at = services.clock.get_now()
+            tasks.add_task(try_send_mail, services.mailer, build_welcome_mail(account))
     return issue_tokens(auth_session, services.settings)
 
 

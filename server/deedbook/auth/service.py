@@ -18,6 +18,7 @@ DEFAULT_DISPLAY_NAME = "Investor"
 def upsert_account(session: Session, identity: Identity, services: Services) -> Account:
     """Returns the account of identity.subject. A new account starts its trial."""
     now = services.clock.get_now()
+    trial_ends_at = now + timedelta(days=services.settings.trial_days)
     statement = (
         insert(Account)
         .values(
@@ -25,7 +26,8 @@ def upsert_account(session: Session, identity: Identity, services: Services) -> 
             email=identity.email,
             display_name=identity.given_name[:MAX_DISPLAY_NAME_LENGTH] or DEFAULT_DISPLAY_NAME,
             created_at=now,
-            access_until=now + timedelta(days=services.settings.trial_days),
+            access_until=trial_ends_at,
+            trial_ends_at=trial_ends_at,
         )
         .on_conflict_do_update(index_elements=["provider_subject"], set_={"email": identity.email})
         .returning(Account)

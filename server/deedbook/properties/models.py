@@ -45,3 +45,5 @@ class Property(SyncedRow):
     monthly_rent: Mapped[Decimal]
     monthly_costs: Mapped[Decimal]
     auto_post_monthly: Mapped[bool]
+    # The next month start to post; None while auto_post_monthly is off. Not part of the record.
+    next_post_date: Mapped[date | None]

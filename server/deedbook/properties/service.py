@@ -2,6 +2,8 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from dateutil.relativedelta import relativedelta
+
 from deedbook.errors import InvalidFieldError
 from deedbook.owners.models import Owner
 from deedbook.properties.models import Property
@@ -23,6 +25,7 @@ class PropertyCollection(Collection[Property, PropertyWrite, PropertyRecord]):
         transfers = sorted(write.owner_transfers, key=lambda transfer: transfer.date)
         return super().build_values(writer, write, row) | {
             "currency": write.currency or (row or writer.account).currency,
+            "next_post_date": get_next_post_date(writer, row) if write.auto_post_monthly else None,
             "owner_transfers": [
                 transfer.model_dump(mode="json", by_alias=True) for transfer in transfers
             ],
@@ -41,6 +44,13 @@ class PropertyCollection(Collection[Property, PropertyWrite, PropertyRecord]):
 
 
 PROPERTIES = PropertyCollection()
+
+
+def get_next_post_date(writer: AccountWriter, row: Property | None) -> date:
+    """Auto-post begins with the first month start after its switch is turned on."""
+    if row and row.next_post_date:
+        return row.next_post_date
+    return writer.today + relativedelta(months=1, day=1)
 
 
 def validate_previous_owners(writer: AccountWriter, write: PropertyWrite) -> None:

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from typing import Any
 
+from deedbook.auto_post.changes import recompute_estimates
 from deedbook.bookings.posting import post_booking_transactions
 from deedbook.bookings.service import BOOKINGS
 from deedbook.calendar_links.service import CALENDAR_LINKS
@@ -14,6 +15,7 @@ from deedbook.inspections.service import INSPECTIONS
 from deedbook.owners.service import OWNERS
 from deedbook.properties.service import PROPERTIES
 from deedbook.property_photos.service import PROPERTY_PHOTOS
+from deedbook.recurring_bills.service import RECURRING_BILLS, reassign_bills
 from deedbook.sync.collection import Collection
 from deedbook.sync.writer import AccountWriter
 from deedbook.transactions.service import TRANSACTIONS, reassign_transaction_owners
@@ -32,6 +34,7 @@ COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
     "owners": OWNERS,
     "properties": PROPERTIES,
     "propertyPhotos": PROPERTY_PHOTOS,
+    "recurringBills": RECURRING_BILLS,
     "transactions": TRANSACTIONS,
     "valueHistories": VALUE_HISTORIES,
     "vaultTabs": VAULT_TABS,
@@ -41,4 +44,7 @@ COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
 CHANGE_HANDLERS: list[Callable[[AccountWriter], None]] = [
     reassign_transaction_owners,
     post_booking_transactions,
+    reassign_bills,
+    # Last, because it reads the transactions that earlier handlers write.
+    recompute_estimates,
 ]

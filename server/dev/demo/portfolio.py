@@ -1,12 +1,13 @@
 from decimal import Decimal
 from typing import Any
 
+from deedbook.ids import derive_id
 from deedbook.owners.service import OWNERS
 from deedbook.properties.models import Property
 from deedbook.properties.service import PROPERTIES
 from deedbook.sync.writer import AccountWriter
 from deedbook.value_histories.service import VALUE_HISTORIES
-from dev.demo.records import derive_demo_id, derive_id, subtract_months, write_demo_record
+from dev.demo.records import derive_demo_id, subtract_months, write_demo_record
 
 DEMO_OWNERS = [
     {"name": "Personal", "kind": "person", "tax_rate_pct": "36"},

@@ -2,10 +2,11 @@
 
 from datetime import date
 from typing import Any
-from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
+from uuid import UUID, uuid4
 
 from dateutil.relativedelta import relativedelta
 
+from deedbook.ids import derive_id
 from deedbook.sync.collection import Collection
 from deedbook.sync.models import RowT
 from deedbook.sync.schemas import RecordT, WriteT
@@ -16,11 +17,6 @@ from deedbook.sync.writes import apply_write
 def derive_demo_id(name: str) -> UUID:
     """Returns the id of the demo owner or property with this name."""
     return derive_id("demo", name)
-
-
-def derive_id(*parts: object) -> UUID:
-    """Returns the id that the app's deriveId gives for the same parts."""
-    return uuid5(NAMESPACE_URL, ":".join(map(str, ["deedbook", *parts])))
 
 
 def subtract_months(writer: AccountWriter, month_count: int, day: int = 1) -> date:

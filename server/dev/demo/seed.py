@@ -11,6 +11,7 @@ from deedbook.accounts.service import update_profile
 from deedbook.auth.service import upsert_account
 from deedbook.services import Services
 from deedbook.sync.transaction import begin_write
+from dev.demo.bills import seed_bills
 from dev.demo.bookings import seed_bookings
 from dev.demo.contacts import seed_contacts
 from dev.demo.goals import seed_goals
@@ -56,6 +57,7 @@ def seed_records(services: Services, account_id: UUID) -> None:
         seed_goals(writer)
         seed_inspections(writer)
         seed_ledger(writer)
+        seed_bills(writer)
         seed_bookings(writer)
         seed_property_photos(writer)
         seed_receipts(writer)

@@ -1,0 +1,73 @@
+import json
+from io import BytesIO
+from zipfile import ZipFile
+
+from sqlalchemy import func, select
+
+from deedbook.account_data import export
+from deedbook.database import Base
+from deedbook.sync.registry import COLLECTIONS
+from tests.auto_post.support import create_posting_property, run_auto_post
+from tests.recurring_bills.support import create_bill
+from tests.support import create_owner, create_transaction, list_live_records, request_tokens
+
+
+def download_export(client):
+    return ZipFile(BytesIO(client.get("/account/export").raise_for_status().content))
+
+
+def read_exported_records(client, collection_name):
+    return json.loads(download_export(client).read(f"records/{collection_name}.json"))
+
+
+def test_export_has_the_profile_and_every_collection(client):
+    expected_paths = {"profile.json", *(f"records/{name}.json" for name in COLLECTIONS)}
+
+    assert set(download_export(client).namelist()) == expected_paths
+
+
+def test_export_has_each_record_once_across_pages(monkeypatch, client, property_record):
+    monkeypatch.setattr(export, "PAGE_SIZE", 2)
+    records = [create_transaction(client, property_record, note="Café") for _ in range(5)]
+
+    expected_records = sorted(records, key=lambda record: record["id"])
+    assert read_exported_records(client, "transactions") == expected_records
+
+
+def test_export_omits_other_accounts(other_client, owner):
+    assert read_exported_records(other_client, "owners") == []
+
+
+def test_export_needs_no_subscription(client, owner):
+    client.put("/dev/subscription", json={"status": "none"})
+
+    assert read_exported_records(client, "owners") == [owner]
+
+
+def test_deletion_removes_every_row(client, engine):
+    create_bill(client, create_posting_property(client))
+    run_auto_post(client)
+
+    client.delete("/account").raise_for_status()
+
+    with engine.connect() as connection:
+        for table in Base.metadata.sorted_tables:
+            if table.foreign_keys or table.name == "accounts":
+                assert connection.scalar(select(func.count()).select_from(table)) == 0, table.name
+
+
+def test_deletion_revokes_tokens(client):
+    other_phone_tokens = request_tokens(client)
+
+    client.delete("/account")
+
+    assert client.get("/profile").status_code == 401
+    assert client.post("/auth/refresh", json=other_phone_tokens).status_code == 401
+
+
+def test_deletion_keeps_other_accounts(client, other_client):
+    owner = create_owner(other_client)
+
+    client.delete("/account")
+
+    assert list_live_records(other_client, "owners") == [owner]
