@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/types';
 import { testIdentityProvider } from './standIns/AccountChooser';
 import { browserConnectivity } from './standIns/browserConnectivity';
 import { browserDatePicker } from './standIns/browserDatePicker';
+import { browserDeviceUnlock } from './standIns/browserDeviceUnlock';
 import { browserFileStore } from './standIns/browserFileStore';
 import { browserPrinting } from './standIns/browserPrinting';
 import { browserSharing } from './standIns/browserSharing';
@@ -26,6 +27,7 @@ function createBrowserServices(): Services {
     ...createDeviceServices(`http://${location.hostname}:${apiPort}`),
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
+    deviceUnlock: browserDeviceUnlock,
     fileStore: browserFileStore,
     fileViewer: { openFile: browserSharing.shareFile },
     openSettings: () => alert('Use the site settings beside the address bar.'),

@@ -21,4 +21,5 @@ export const browserSharing: Sharing = {
   shareFile: async (uri, { name }) => downloadBlob(await fetchBlob(uri), name),
   shareDownload: async (url, headers, { name }) =>
     downloadBlob(await fetchBlob(url, headers), name),
+  removeFiles: () => undefined,
 };

@@ -62,6 +62,7 @@ test('sync states', async ({ page, context }) => {
   await addExpense(page, '480');
   await captureScreen(page, 'transactions-waiting');
   await openTab(page, 'More');
+  await pressButton(page, 'Settings');
   await pressButton(page, /^Sign out/);
   await captureScreen(page, 'sign-out-warning');
   await pressButton(page, 'Cancel');

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
 import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
+import { BillFormScreen } from '@/screens/bills/BillFormScreen';
 import { BookingFormScreen } from '@/screens/bookings/BookingFormScreen';
 import { CalendarLinkFormScreen } from '@/screens/bookings/CalendarLinkFormScreen';
 import { CalendarLinksScreen } from '@/screens/bookings/CalendarLinksScreen';
@@ -35,8 +36,13 @@ import { PropertyFormScreen } from '@/screens/properties/PropertyFormScreen';
 import { SaleFormScreen } from '@/screens/properties/SaleFormScreen';
 import { ValuationFormScreen } from '@/screens/properties/ValuationFormScreen';
 import { ValueHistoryScreen } from '@/screens/properties/ValueHistoryScreen';
+import { DisplayNameFormScreen } from '@/screens/settings/DisplayNameFormScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TaxYearFormScreen } from '@/screens/settings/TaxYearFormScreen';
 import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { BondInterestFormScreen } from '@/screens/tax/BondInterestFormScreen';
+import { OwnerTaxScreen } from '@/screens/tax/OwnerTaxScreen';
 import { DocumentFormScreen } from '@/screens/vault/DocumentFormScreen';
 import { DocumentScreen } from '@/screens/vault/DocumentScreen';
 import { VaultScreen } from '@/screens/vault/VaultScreen';
@@ -106,10 +112,12 @@ export function RootNavigator() {
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
         <Stack.Screen name="PropertyBookings" component={PropertyBookingsScreen} />
+        <Stack.Screen name="OwnerTax" component={OwnerTaxScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
         <Stack.Screen name="PropertyPhotos" component={PropertyPhotosScreen} />
         <Stack.Screen name="PurchaseCosts" component={PurchaseCostsScreen} />
         <Stack.Screen name="StressTest" component={StressTestScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Transactions" component={TransactionsScreen} />
@@ -119,6 +127,8 @@ export function RootNavigator() {
         <Stack.Screen name="VaultTabs" component={VaultTabsScreen} />
 
         <Stack.Group screenOptions={FULL_SCREEN_FORM_OPTIONS}>
+          <Stack.Screen name="BillForm" component={BillFormScreen} />
+          <Stack.Screen name="BondInterestForm" component={BondInterestFormScreen} />
           <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
         </Stack.Group>
 
@@ -134,6 +144,7 @@ export function RootNavigator() {
           <Stack.Screen name="CaptionForm" component={CaptionFormScreen} />
           <Stack.Screen name="ContactForm" component={ContactFormScreen} />
           <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+          <Stack.Screen name="DisplayNameForm" component={DisplayNameFormScreen} />
           <Stack.Screen name="GoalForm" component={GoalFormScreen} />
           <Stack.Screen name="InspectionForm" component={InspectionFormScreen} />
           <Stack.Screen name="InspectionItemForm" component={InspectionItemFormScreen} />
@@ -141,6 +152,7 @@ export function RootNavigator() {
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="RoomForm" component={RoomFormScreen} />
           <Stack.Screen name="SaleForm" component={SaleFormScreen} />
+          <Stack.Screen name="TaxYearForm" component={TaxYearFormScreen} />
           <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
           <Stack.Screen name="ValuationForm" component={ValuationFormScreen} />
           <Stack.Screen name="VaultTabForm" component={VaultTabFormScreen} />

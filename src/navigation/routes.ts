@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InterestMonth } from '@/domain/tax/bondInterest';
 import type { LedgerSelection } from '@/hooks/ledger/useLedger';
 import type { CollectionName, Draft, VaultTab } from '@/lib/api/types';
 import type { FileDescription } from '@/lib/services/sharing';
@@ -8,7 +9,7 @@ import type { FileDescription } from '@/lib/services/sharing';
 /** draft is a whole record to edit, or the fields that a new record starts with. */
 export type FormParams<Name extends CollectionName> = { draft?: Partial<Draft<Name>> } | undefined;
 
-export type AccountingView = 'transactions' | 'bookings';
+export type AccountingView = 'transactions' | 'bills' | 'bookings' | 'taxYear';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -19,6 +20,8 @@ export type TabParams = {
 };
 
 export type RootParams = {
+  BillForm: FormParams<'recurringBills'>;
+  BondInterestForm: { propertyId: string; months: InterestMonth[] };
   BondCalculator: undefined;
   BookingForm: FormParams<'bookings'>;
   BuyToLet: undefined;
@@ -29,6 +32,7 @@ export type RootParams = {
   Contacts: undefined;
   Document: { documentId: string };
   DocumentForm: { document: Draft<'documents'>; isJustAdded?: boolean };
+  DisplayNameForm: undefined;
   GoalForm: FormParams<'goals'>;
   Goals: undefined;
   Growth: undefined;
@@ -40,6 +44,7 @@ export type RootParams = {
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
+  OwnerTax: { ownerId: string; taxYear: number };
   Paywall: undefined;
   Photo: { mediaId: string; title: string; file?: FileDescription };
   PropertyBookings: { propertyId: string };
@@ -50,9 +55,11 @@ export type RootParams = {
   PurchaseCosts: undefined;
   RoomForm: { inspectionId: string; roomName?: string };
   SaleForm: { propertyId: string };
+  Settings: undefined;
   StressTest: undefined;
   SyncStatus: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  TaxYearForm: undefined;
   TransactionForm: FormParams<'transactions'>;
   Transactions: { selection: LedgerSelection };
   Uploads: undefined;

@@ -22,6 +22,7 @@ export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } =
     parent: { collection: 'inspections', getId: ({ inspectionId }) => inspectionId },
   },
   propertyPhotos: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  recurringBills: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
   transactions: {
     isLarge: true,
     parent: { collection: 'properties', getId: ({ propertyId }) => propertyId },

@@ -16,6 +16,7 @@ export interface Account {
   store: AppStore;
   storage: AccountStorage;
   client: AxiosInstance;
+  session: TokenSession;
   sync: SyncEngine;
   media: MediaFiles;
   uploads: UploadQueue;
@@ -64,5 +65,5 @@ export function openAccount(
 
   uploads.start();
   sync.start();
-  return { id, store, storage, client, sync, media, uploads, close, signOut };
+  return { id, store, storage, client, session, sync, media, uploads, close, signOut };
 }

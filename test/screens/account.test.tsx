@@ -68,6 +68,7 @@ it('warns about unsent changes before signing out', async () => {
   await fillFields({ Name: 'Trust A' });
   await pressButton('Save owner');
   await pressButton('Back');
+  await pressButton('Settings');
   await pressButton(/^Sign out/);
   expect(screen.getByText(/loses 1 change/)).toBeOnTheScreen();
 });

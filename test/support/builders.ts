@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createBillDraft } from '@/domain/bills/billForm';
 import { createBookingDraft } from '@/domain/bookings/bookingForm';
 import { countDays } from '@/domain/dates/calendar';
 import { createTransactionDraft } from '@/domain/ledger/transactionForm';
@@ -10,6 +11,7 @@ import type {
   Owner,
   Profile,
   Property,
+  RecurringBill,
   Transaction,
   ValueHistory,
 } from '@/lib/api/types';
@@ -32,6 +34,8 @@ export function buildProfile(fields: Partial<Profile> = {}): Profile {
     isModerator: false,
     subscription: 'active',
     accessUntil: '2028-01-01T00:00:00Z',
+    graceUntil: '2028-01-08T00:00:00Z',
+    isTrial: false,
     ...fields,
   };
 }
@@ -54,6 +58,19 @@ export function buildProperty(fields: Partial<Property> = {}): Property {
     name: 'Oak House',
     ownerId: randomUUID(),
     currentValue: '2000000.00',
+    ...fields,
+  };
+}
+
+export function buildBill(property: Property, fields: Partial<RecurringBill> = {}): RecurringBill {
+  return {
+    ...createBillDraft(randomUUID(), '2027-01-05', property.currency),
+    ...SYNC_FIELDS,
+    propertyId: property.id,
+    ownerId: property.ownerId,
+    payee: 'City rates',
+    category: 'rates',
+    amount: '1840.00',
     ...fields,
   };
 }

@@ -13,7 +13,12 @@ import { TestPhone } from './testPhone';
 const openDateDialog = jest.fn<void, [DateRequest]>();
 
 export function createSharingMock() {
-  return { shareContent: jest.fn(), shareFile: jest.fn(), shareDownload: jest.fn() };
+  return {
+    shareContent: jest.fn(),
+    shareFile: jest.fn(),
+    shareDownload: jest.fn(),
+    removeFiles: jest.fn(),
+  };
 }
 
 /** Runs action, then the promises that it started. */
@@ -34,6 +39,7 @@ export async function renderApp(
     ...createMediaServices(),
     createBilling: createServerBilling,
     datePicker: { presentation: 'dialog', openDialog: openDateDialog },
+    deviceUnlock: { requestUnlock: async () => 'unlocked' },
     generateId: randomUUID,
     identityProvider: { requestIdToken: async () => 'id-token' },
     printing: { createPdf: async () => 'file:///report.pdf' },

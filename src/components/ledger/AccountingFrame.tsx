@@ -23,7 +23,9 @@ export function AccountingFrame({ view, actions, children }: AccountingFrameProp
           label="View"
           options={[
             { value: 'transactions', label: 'Transactions' },
+            { value: 'bills', label: 'Bills' },
             { value: 'bookings', label: 'Bookings', badgeCount: reviewCount },
+            { value: 'taxYear', label: 'Tax year' },
           ]}
           value={view}
           onChange={(selectedView) => navigation.setParams({ view: selectedView })}

@@ -2,16 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { SegmentedField } from '@/components/forms/ChoiceFields';
 import { DateField } from '@/components/forms/DateField';
 import { LargeAmountField } from '@/components/forms/LargeAmountField';
-import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
-import { NewOwnerButton } from '@/components/owners/NewOwnerButton';
 import { getMaxRecordDate } from '@/domain/dates/calendar';
-import { toOptions, toRecordOptions } from '@/domain/forms/fields';
-import { getDefaultCategory, NO_PROPERTY } from '@/domain/ledger/transactionForm';
+import { toOptions } from '@/domain/forms/fields';
+import { getDefaultCategory } from '@/domain/ledger/transactionForm';
 import type { TransactionEditor } from '@/hooks/ledger/useTransactionForm';
-import { useAssignableOwners } from '@/hooks/owners/useOwners';
 import { useProperties } from '@/hooks/properties/useProperties';
 import { useToday } from '@/hooks/useToday';
+import { AssignmentFields } from './AssignmentFields';
 import { CategoryField } from './CategoryField';
 import { ReceiptField } from './ReceiptField';
 
@@ -24,7 +22,6 @@ export function TransactionFields({
 }: TransactionEditor) {
   const today = useToday();
   const properties = useProperties();
-  const owners = useAssignableOwners(draft.ownerId);
   const [kind, propertyId] = useWatch({ control, name: ['kind', 'propertyId'] });
   const { currency } = properties.find(({ id }) => id === propertyId) ?? draft;
 
@@ -45,27 +42,13 @@ export function TransactionFields({
         autoFocus={!deleteTransaction}
       />
       <CategoryField control={control} name="category" label="Category" kind={kind} />
-      <SelectField
+      <AssignmentFields
         control={control}
-        name="propertyId"
-        label="Property"
-        placeholder="Choose a property"
-        options={[...toRecordOptions(properties), { value: NO_PROPERTY, label: 'No property' }]}
+        initialOwnerId={draft.ownerId}
+        onOwnerCreated={(id) =>
+          setValue('ownerId', id, { shouldDirty: true, shouldValidate: true })
+        }
       />
-      {propertyId === NO_PROPERTY && (
-        <>
-          <SelectField
-            control={control}
-            name="ownerId"
-            label="Owner"
-            placeholder="Choose an owner"
-            options={toRecordOptions(owners)}
-          />
-          <NewOwnerButton
-            onCreated={(id) => setValue('ownerId', id, { shouldDirty: true, shouldValidate: true })}
-          />
-        </>
-      )}
       <DateField control={control} name="date" label="Date" maxDate={getMaxRecordDate(today)} />
       <TextField control={control} name="note" label="Note" placeholder="Optional" isLast />
       <ReceiptField control={control} name="receipt" />

@@ -21,6 +21,7 @@ export function RemoveOwnerSheet({ owner, editor, onClose }: RemoveOwnerSheetPro
   const saveWrites = useSaveWrites();
   const deleteOwner = useDeleteRecord('owners');
   const properties = useRecords('properties');
+  const bills = useRecords('recurringBills');
   const transactionsByMonth = useAppSelector(selectTransactionsByMonth);
 
   const heldCount = properties.filter(
@@ -40,6 +41,7 @@ export function RemoveOwnerSheet({ owner, editor, onClose }: RemoveOwnerSheetPro
 
   const hasHistory =
     properties.some((property) => hasEverOwned(property, owner.id)) ||
+    bills.some(({ ownerId, propertyId }) => propertyId === null && ownerId === owner.id) ||
     countTransactions(transactionsByMonth, ({ ownerId }) => ownerId === owner.id) > 0;
   if (hasHistory) {
     const archiveOwner = (): Promise<boolean> =>

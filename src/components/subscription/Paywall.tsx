@@ -8,6 +8,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { Logo } from '@/components/artwork/Logo';
+import { NoLockPrompt } from '@/components/bills/NoLockPrompt';
 import { ScreenBackground } from '@/components/layout/ScreenBackground';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { Button } from '@/components/ui/Button';
@@ -16,8 +17,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { describeAccess } from '@/domain/account/access';
+import { useAccountExport } from '@/hooks/account/useAccountExport';
+import { useProfile } from '@/hooks/account/useProfile';
 import { useBilling } from '@/hooks/subscription/useBilling';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
+import { useToday } from '@/hooks/useToday';
 
 const BENEFITS = [
   {
@@ -32,6 +37,9 @@ const BENEFITS = [
 
 export function Paywall() {
   const { goBack } = useNavigation();
+  const profile = useProfile();
+  const today = useToday();
+  const { exportAccount, isExporting, unlock } = useAccountExport();
   const isOnline = useIsOnline();
   const { purchaseAccess, restoreAccess, isPurchasing, isRestoring } = useBilling();
 
@@ -47,7 +55,10 @@ export function Paywall() {
             Keep your books up to date
           </Text>
           <Text color="muted" className="text-center">
-            Subscribe to add and edit again.
+            {describeAccess(profile, today).detail}.{'\n'}
+            {profile.subscription === 'none'
+              ? 'Subscribe to add and edit again.'
+              : 'Subscribe to keep adding and editing.'}
           </Text>
         </View>
         {!isOnline && <Notice icon={CloudOff} message="You’re offline. Connect to subscribe." />}
@@ -60,6 +71,11 @@ export function Paywall() {
           tone="primary"
           icon={ShieldCheck}
           message="Your records stay yours. You can always view them and export everything."
+          action={
+            isOnline
+              ? { label: isExporting ? 'Exporting…' : 'Export', onPress: exportAccount }
+              : undefined
+          }
         />
       </ScrollView>
       <ScreenFooter>
@@ -78,6 +94,7 @@ export function Paywall() {
           onPress={restoreAccess}
         />
       </ScreenFooter>
+      <NoLockPrompt unlock={unlock} />
     </ScreenBackground>
   );
 }

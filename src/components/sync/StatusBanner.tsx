@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/text';
+import { useAccessNotice } from '@/hooks/subscription/useAccessNotice';
 import {
   SYNC_FAILURE_MESSAGES,
   useIsOnline,
@@ -18,6 +19,7 @@ function useStatusNotice(): NoticeProps | null {
   const failure = useSyncFailure();
   const rejectedCount = useRejectedCount();
   const { refreshRecords } = useManualSync();
+  const accessNotice = useAccessNotice();
 
   if (rejectedCount > 0) {
     return {
@@ -37,7 +39,7 @@ function useStatusNotice(): NoticeProps | null {
       action: { label: 'Retry', onPress: refreshRecords },
     };
   }
-  return null;
+  return accessNotice;
 }
 
 /** Shows the most urgent of the account's states under a screen's title. */

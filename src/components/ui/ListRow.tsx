@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -18,6 +19,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Shown under the detail. */
   status?: ReactNode;
+  isLoading?: boolean;
   onPress?: () => void;
 }
 
@@ -31,8 +33,15 @@ export function ListRow({
   leading,
   trailing,
   status,
+  isLoading,
   onPress,
 }: ListRowProps) {
+  const { palette } = useTheme();
+  const indicator = isLoading ? (
+    <ActivityIndicator color={palette.primary} />
+  ) : (
+    <Icon icon={ChevronRight} color="muted" />
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -47,13 +56,18 @@ export function ListRow({
         ) : null}
         {status}
       </View>
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} color="muted" /> : trailing}
+      {trailing === undefined && onPress ? indicator : trailing}
     </>
   );
 
   if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASS} active:opacity-60`}>
+    <Pressable
+      role="button"
+      aria-busy={isLoading}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS} active:opacity-60`}
+    >
       {content}
     </Pressable>
   );

@@ -53,6 +53,13 @@ export function countWholeMonths(start: IsoDate, end: IsoDate): number {
   return moment.utc(end).diff(moment.utc(start), 'months');
 }
 
+/** Counts calendar months and ignores the days. Negative if end precedes start. */
+export function countMonthsBetween(start: IsoDate | IsoMonth, end: IsoDate | IsoMonth): number {
+  const toMonthNumber = (date: string): number =>
+    getYear(date) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
+  return toMonthNumber(end) - toMonthNumber(start);
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }

@@ -118,3 +118,7 @@ export function listLedgerItems({ months }: Ledger): LedgerItem[] {
   // concat copies arrays in bulk; flatMap over the transactions is many times slower.
   return ([] as LedgerItem[]).concat(...months.flatMap((month) => [[month], month.transactions]));
 }
+
+export function listOldestFirst({ months }: Ledger): Transaction[] {
+  return months.flatMap(({ transactions }) => transactions).reverse();
+}

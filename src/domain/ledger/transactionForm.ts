@@ -12,12 +12,15 @@ import {
 import { toDecimal } from '@/domain/money/cents';
 import { getOwnerIdOn } from '@/domain/portfolio/ownership';
 import type { Currency, Draft, Property, TransactionKind } from '@/lib/api/types';
+import {
+  defineAssignmentFields,
+  hasOwner,
+  MISSING_OWNER_ERROR,
+  toAssignmentValues,
+} from './assignment';
 import { getReceipt, type Receipt } from './receipts';
 
 type TransactionDraft = Draft<'transactions'>;
-
-/** The property field's value for a transaction that belongs to an owner only. */
-export const NO_PROPERTY = 'none';
 
 export function createTransactionFormSchema(
   today: IsoDate,
@@ -28,18 +31,12 @@ export function createTransactionFormSchema(
       kind: z.enum(['income', 'expense']),
       amount: definePositiveAmountField().transform(toDecimal),
       category: defineRequiredTextField('Choose a category.'),
-      propertyId: z
-        .string()
-        .refine((id) => id === NO_PROPERTY || propertiesById.has(id), 'Choose a property.'),
-      ownerId: z.string(),
+      ...defineAssignmentFields(propertiesById),
       date: requireValue(defineRecordDateField(today), 'Choose a date.'),
       note: defineTextField(MAX_NOTE_LENGTH),
       receipt: z.custom<Receipt | null>(),
     })
-    .refine((form) => form.propertyId !== NO_PROPERTY || form.ownerId !== '', {
-      path: ['ownerId'],
-      message: 'Choose whose books this belongs in.',
-    });
+    .refine(hasOwner, MISSING_OWNER_ERROR);
 }
 
 export type TransactionFormValues = z.input<ReturnType<typeof createTransactionFormSchema>>;
@@ -87,8 +84,7 @@ export function toTransactionFormValues({
     kind,
     amount: toAmountInput(amount),
     category,
-    propertyId: propertyId ?? (ownerId === '' ? '' : NO_PROPERTY),
-    ownerId,
+    ...toAssignmentValues(propertyId, ownerId),
     date,
     note,
     receipt: getReceipt({ receiptMediaId, receiptMime }),

@@ -31,6 +31,11 @@ export const REPORT_STYLES = html`<style>
     margin-bottom: 16px;
     border-bottom: 2px solid ${COLORS.summary};
   }
+  footer {
+    padding-top: 8px;
+    color: ${COLORS.muted};
+    text-align: right;
+  }
   h1 {
     color: ${COLORS.summary};
     font-size: 24px;

@@ -21,6 +21,7 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
         void services.tokenStorage.removeTokens();
       });
       const signOut = async (): Promise<void> => {
+        services.sharing.removeFiles();
         await account.signOut();
         setSession({ status: 'signedOut', isExpired: false });
       };

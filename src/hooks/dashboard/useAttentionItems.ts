@@ -1,3 +1,4 @@
+import { useBillAttentionItems } from '@/hooks/bills/useBillAttentionItems';
 import { useBookingAttentionItems } from '@/hooks/bookings/useBookingAttentionItems';
 import { useInspectionAttentionItems } from '@/hooks/inspections/useInspectionAttentionItems';
 import { useUploadAttentionItems } from '@/hooks/media/useUploadAttentionItems';
@@ -8,6 +9,7 @@ const TONE_ORDER: AttentionItem['tone'][] = ['negative', 'accent', 'primary'];
 /** Each feature contributes one hook that returns its items. */
 export function useAttentionItems(): AttentionItem[] {
   const itemsByFeature: AttentionItem[][] = [
+    useBillAttentionItems(),
     useBookingAttentionItems(),
     useInspectionAttentionItems(),
     useUploadAttentionItems(),

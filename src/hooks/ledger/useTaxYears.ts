@@ -4,12 +4,12 @@ import { useAppSelector } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
 
-/** Returns the tax years that span today and every transaction, newest first. */
-export function useTaxYears(start: TaxYearStart): number[] {
+/** Returns the tax years that span today and every transaction under any of starts, newest first. */
+export function useTaxYears(...starts: TaxYearStart[]): number[] {
   const today = useToday();
   const range = getLedgerRange([...useAppSelector(selectTransactionsByMonth).values()]);
-  const years = [today, range?.start ?? today, range?.end ?? today].map((date) =>
-    getTaxYear(date, start),
+  const years = [today, range?.start ?? today, range?.end ?? today].flatMap((date) =>
+    starts.map((start) => getTaxYear(date, start)),
   );
   const latestYear = Math.max(...years);
   return Array.from(

@@ -79,6 +79,12 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
       };
     case 'propertyPhotos':
       return { title: 'Property photo', detail: record.caption };
+    case 'recurringBills':
+      return {
+        title: record.payee,
+        detail: 'Bill',
+        openForm: () => navigate('BillForm', { draft: record }),
+      };
     case 'transactions':
       return {
         title: getCategoryLabel(record.category, vocabulary),

@@ -8,3 +8,7 @@ export async function fetchSubscriptionStatus(client: AxiosInstance): Promise<Su
 export async function fetchCheckoutUrl(client: AxiosInstance): Promise<string> {
   return (await client.get<Schemas['Checkout']>('/billing/checkout')).data.url;
 }
+
+export async function deleteAccount(client: AxiosInstance): Promise<void> {
+  await client.delete('/account');
+}

@@ -21,6 +21,7 @@ export type CalendarLink = SyncedRecord<'calendarLinks'>;
 export type Owner = SyncedRecord<'owners'>;
 export type Property = SyncedRecord<'properties'>;
 export type PropertyPhoto = SyncedRecord<'propertyPhotos'>;
+export type RecurringBill = SyncedRecord<'recurringBills'>;
 export type Transaction = SyncedRecord<'transactions'>;
 export type ValueHistory = SyncedRecord<'valueHistories'>;
 export type VaultDocument = SyncedRecord<'documents'>;

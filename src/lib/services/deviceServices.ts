@@ -6,6 +6,7 @@ import { deviceCamera } from './camera';
 import { systemClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
 import { nativeDatePicker } from './datePicker';
+import { systemDeviceUnlock } from './deviceUnlock';
 import { deviceFilePicker } from './filePicker';
 import { deviceFileStore } from './fileStore';
 import { deviceFileViewer } from './fileViewer';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     connectivity: createDeviceConnectivity(apiUrl),
     createBilling: createServerBilling,
     datePicker: nativeDatePicker,
+    deviceUnlock: systemDeviceUnlock,
     filePicker: deviceFilePicker,
     fileStore: deviceFileStore,
     fileViewer: deviceFileViewer,

@@ -7,7 +7,7 @@ export interface FileDescription {
   mimeType: string;
 }
 
-/** Each method puts a named temporary file into the share sheet. */
+/** Each share method puts a named temporary file into the share sheet. */
 export interface Sharing {
   /** Text is written as UTF-8. */
   shareContent(content: string | Uint8Array, file: FileDescription): Promise<void>;
@@ -15,13 +15,19 @@ export interface Sharing {
   shareFile(uri: string, file: FileDescription): Promise<void>;
   /** Streams the response to disk, so its size is not limited by memory. */
   shareDownload(url: string, headers: Record<string, string>, file: FileDescription): Promise<void>;
+  /** Deletes the temporary files of sharing and printing. */
+  removeFiles(): void;
 }
+
+const SHARED_DIRECTORY = 'shared';
+// expo-print writes its files here.
+const PRINT_DIRECTORY = 'Print';
 
 async function shareTemporaryFile(
   { name, mimeType }: FileDescription,
   fillFile: (destination: File) => unknown,
 ): Promise<void> {
-  const directory = new Directory(Paths.cache, 'shared');
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY);
   directory.create({ idempotent: true });
   const destination = new File(directory, name);
   if (destination.exists) destination.delete();
@@ -41,4 +47,10 @@ export const deviceSharing: Sharing = {
     shareTemporaryFile(file, (destination) =>
       File.downloadFileAsync(url, destination, { headers }),
     ),
+  removeFiles() {
+    for (const name of [SHARED_DIRECTORY, PRINT_DIRECTORY]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 };

@@ -5,6 +5,7 @@ import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './datePicker';
+import type { DeviceUnlock } from './deviceUnlock';
 import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { FileViewer } from './fileViewer';
@@ -37,6 +38,7 @@ export interface Services extends SyncServices {
   datePicker: DatePicker;
   filePicker: FilePicker;
   fileViewer: FileViewer;
+  deviceUnlock: DeviceUnlock;
   generateId: () => string;
   identityProvider: IdentityProvider;
   openSettings: () => void;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { SignOutRow } from '@/components/account/SignOutRow';
+import Settings from 'lucide-react-native/icons/settings';
 import { ContactsMenuRow } from '@/components/contacts/ContactsMenuRow';
 import { InspectionsRow } from '@/components/inspections/InspectionsRow';
 import { TabScreen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
 import { OwnersMenuRow } from '@/components/owners/OwnersMenuRow';
-import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { ListCard } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { MenuSection } from '@/components/ui/Section';
 import { VaultRow } from '@/components/vault/VaultRow';
 
@@ -14,7 +14,10 @@ export function MoreScreen() {
   const { navigate } = useNavigation();
 
   return (
-    <TabScreen title="More">
+    <TabScreen
+      title="More"
+      actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
+    >
       <ScreenScroll>
         <MenuSection title="Your records">
           <ListCard>
@@ -22,12 +25,6 @@ export function MoreScreen() {
             <InspectionsRow />
             <OwnersMenuRow />
             <ContactsMenuRow />
-          </ListCard>
-        </MenuSection>
-        <MenuSection title="Account">
-          <ListCard>
-            <SyncStatusRow onPress={() => navigate('SyncStatus')} />
-            <SignOutRow />
           </ListCard>
         </MenuSection>
       </ScreenScroll>

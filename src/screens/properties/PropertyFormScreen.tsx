@@ -16,12 +16,15 @@ export function PropertyFormScreen({ route }: ScreenProps<'PropertyForm'>) {
       title={storedProperty ? 'Edit property' : 'Add property'}
       submitLabel="Save property"
       editor={form}
+      isNew={!storedProperty}
     >
       <IdentityFields {...editor} />
       <ValueFields {...editor} />
       <BondFields {...editor} />
       <RentalFields {...editor} />
-      {storedProperty && <DeletePropertyButton property={storedProperty} editor={form} />}
+      {storedProperty && !form.isReadOnly && (
+        <DeletePropertyButton property={storedProperty} editor={form} />
+      )}
     </FormScreen>
   );
 }

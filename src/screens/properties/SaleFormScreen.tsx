@@ -15,7 +15,12 @@ function SaleForm({ property }: { property: Property }) {
   const today = useToday();
   const { form, cancelSale } = useSaleForm(property);
   return (
-    <FormSheet title={`Sale of ${property.name}`} submitLabel="Save sale" editor={form}>
+    <FormSheet
+      title={`Sale of ${property.name}`}
+      submitLabel="Save sale"
+      editor={form}
+      isNew={isHeld(property)}
+    >
       <Text color="muted">
         A sold property leaves your totals and stops its automatic entries, bills and calendars. Its
         history stays in your reports.
@@ -30,7 +35,7 @@ function SaleForm({ property }: { property: Property }) {
         />
         <DateField control={form.control} name="saleDate" label="Sale date" maxDate={today} />
       </FieldRow>
-      {!isHeld(property) && (
+      {!isHeld(property) && !form.isReadOnly && (
         <Button variant="text" isCompact label="It wasn’t sold" onPress={cancelSale} />
       )}
     </FormSheet>
