@@ -5,8 +5,8 @@ import { View, type ScrollView } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { listUnchecked, type Room } from '@/domain/inspections/checklist';
 
-// Keeps part of the previous chip in view.
-const SCROLL_MARGIN = 96;
+// Keeps the previous chip in view.
+const SCROLL_MARGIN = 128;
 
 interface RoomChipsProps {
   rooms: Room[];

@@ -25,7 +25,7 @@ export const INSPECTION_STYLES = html`<style>
     width: 96px;
   }
   .condition {
-    width: 76px;
+    width: 88px;
     border-radius: 9px;
     background: ${COLORS.inset};
     color: ${COLORS.muted};

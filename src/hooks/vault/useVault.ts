@@ -59,7 +59,6 @@ export function useVault(propertyId?: string) {
 
   return {
     documents,
-    hasDocuments: allDocuments.length > 0,
     tabOptions,
     tabId,
     selectTab,

@@ -2,6 +2,7 @@ import FolderCog from 'lucide-react-native/icons/folder-cog';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenContent';
 import { FirstLoad } from '@/components/sync/FirstLoad';
@@ -42,32 +43,30 @@ function VaultEmptyState({ isSearching, onAdd }: { isSearching: boolean; onAdd: 
 
 export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
   const property = useRecord('properties', route.params?.propertyId);
-  const { documents, hasDocuments, tabOptions, tabId, selectTab, query, setQuery } = useVault(
-    property?.id,
-  );
+  const { documents, tabOptions, tabId, selectTab, query, setQuery } = useVault(property?.id);
   const flow = useWriteDisclosure();
-  const isSearching = query !== '';
 
   return (
     <Screen
       title={property ? 'Documents' : 'Vault'}
-      actions={
-        <>
-          <IconButton
-            icon={FolderCog}
-            label="Edit tabs"
-            onPress={() => navigation.navigate('VaultTabs')}
-          />
-          <AddButton label="Add document" onPress={flow.open} />
-        </>
-      }
+      actions={<AddButton label="Add document" onPress={flow.open} />}
     >
       <ScreenList
         header={
           <>
-            {(hasDocuments || isSearching) && (
-              <SearchField label={`Search ${property?.name ?? 'documents'}`} onSearch={setQuery} />
-            )}
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <SearchField
+                  label={`Search ${property?.name ?? 'documents'}`}
+                  onSearch={setQuery}
+                />
+              </View>
+              <IconButton
+                icon={FolderCog}
+                label="Edit tabs"
+                onPress={() => navigation.navigate('VaultTabs')}
+              />
+            </View>
             <ChipRow>
               <ChoiceChips options={tabOptions} value={tabId} onChange={selectTab} />
               <Chip
@@ -87,7 +86,7 @@ export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
             <DocumentRow document={item} />
           </ListCardSlice>
         )}
-        ListEmptyComponent={<VaultEmptyState isSearching={isSearching} onAdd={flow.open} />}
+        ListEmptyComponent={<VaultEmptyState isSearching={query !== ''} onAdd={flow.open} />}
       />
       {flow.isOpen && (
         <AddDocumentFlow tabId={tabId} propertyId={property?.id} onClose={flow.close} />
