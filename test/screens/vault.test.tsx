@@ -89,3 +89,18 @@ it('lists as unfiled a document that another phone added to a deleted tab', asyn
 
   expect(screen.getByText('Addendum')).toBeOnTheScreen();
 });
+
+it('offers no way to add a file without a subscription', async () => {
+  server.profile.subscription = 'none';
+  await runAction(() => phone.setOnline(true));
+  await pressButton('Add document');
+  expect(screen.queryByText('Choose a file', { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+it('says why a document from another phone cannot be opened offline', async () => {
+  await runAction(() => phone.setOnline(false));
+  await pressButton(/^Lease/);
+  await pressButton('Open');
+  expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
+});

@@ -21,7 +21,8 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: V
     <ListRow
       leading={<FileThumbnail mediaId={mediaId} mime={mime} extension={extension} />}
       title={document.title}
-      detail={joinDetails(property?.name, formatDate(toLocalDate(document.createdAt)))}
+      detail={joinDetails(formatDate(toLocalDate(document.createdAt)), property?.name)}
+      trailing={null}
       status={
         upload && (
           <View className="flex-row pt-1">
