@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { Paywall } from '@/components/subscription/Paywall';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useShowToast } from '@/hooks/useToast';
@@ -8,16 +8,17 @@ import type { ScreenProps } from '@/navigation/routes';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const showToast = useShowToast();
   const profile = useProfile();
-  const [initialProfile] = useState(profile);
-  const isRenewed =
-    profile.subscription === 'active' &&
-    (initialProfile.subscription !== 'active' || profile.accessUntil > initialProfile.accessUntil);
+  const previousProfile = useRef(profile);
 
   useEffect(() => {
-    if (!isRenewed) return;
-    navigation.goBack();
-    showToast({ message: 'Your subscription is active' });
-  }, [isRenewed, navigation, showToast]);
+    const { subscription, accessUntil } = previousProfile.current;
+    previousProfile.current = profile;
+    if (profile.subscription !== 'active') return;
+    if (subscription !== 'active' || profile.accessUntil > accessUntil) {
+      navigation.goBack();
+      showToast({ message: 'Your subscription is active' });
+    }
+  }, [navigation, profile, showToast]);
 
   return <Paywall />;
 }

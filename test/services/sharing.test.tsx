@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { deviceSharing } from '@/lib/services/sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const CSV_FILE = { name: 'Transactions.csv', mimeType: 'text/csv' };
+
+function getSharedFile(): File {
+  return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+}
+
+it('replaces an earlier export of the same name', async () => {
+  await deviceSharing.shareContent('first', CSV_FILE);
+  await deviceSharing.shareContent('second', CSV_FILE);
+  expect(await getSharedFile().text()).toBe('second');
+});
+
+it('shares a named copy and keeps the original', async () => {
+  const original = new File(Paths.document, 'original');
+  original.write('content');
+  await deviceSharing.shareFile(original.uri, CSV_FILE);
+  expect([getSharedFile().name, original.exists]).toEqual([CSV_FILE.name, true]);
+});
+
+it('removes its temporary files', async () => {
+  await deviceSharing.shareContent('content', CSV_FILE);
+  deviceSharing.removeFiles();
+  expect(getSharedFile().exists).toBe(false);
+});
