@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { Pressable, View } from 'react-native';
 import { getCategoryIcon } from '@/components/ledger/categoryIcons';
 import { PendingLabel } from '@/components/sync/PendingLabel';
@@ -15,7 +14,6 @@ import {
   FREQUENCY_LABELS,
   getDueStatus,
   hasBankingDetails,
-  maskAccountNumber,
   type DueStatus,
 } from '@/domain/bills/labels';
 import type { DueBill } from '@/domain/bills/schedule';
@@ -25,6 +23,7 @@ import { formatMoney } from '@/domain/money/formatMoney';
 import { joinDetails } from '@/domain/text';
 import { useIsPending, useRecord } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { BankingButton } from './BankingButton';
 
 const STATUS_TONES: Record<DueStatus, Tone> = {
   overdue: 'negative',
@@ -77,16 +76,7 @@ export function BillCard({ dueBill, onShowDetails, onMarkPaid }: BillCardProps) 
           tone={STATUS_TONES[getDueStatus(dueBill, today)]}
         />
         <View className="grow flex-row flex-wrap justify-end gap-2">
-          {hasBankingDetails(bill) && (
-            <Button
-              variant="neutral"
-              isCompact
-              icon={Lock}
-              label={maskAccountNumber(bill.accountNumber)}
-              accessibilityLabel={`Banking details of ${bill.payee}`}
-              onPress={onShowDetails}
-            />
-          )}
+          {hasBankingDetails(bill) && <BankingButton bill={bill} onPress={onShowDetails} />}
           {!isPaused && dueDate <= getMaxRecordDate(today) && (
             <Button
               variant="secondary"

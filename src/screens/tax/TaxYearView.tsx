@@ -49,7 +49,7 @@ export function TaxYearView() {
           />
         ))}
       </ScreenScroll>
-      <TaxDisclaimer />
+      {hasOwners && <TaxDisclaimer />}
     </AccountingFrame>
   );
 }
