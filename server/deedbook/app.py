@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -22,6 +23,8 @@ def create_app(services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise a large sync page triggers collections that traverse every imported module.
+        gc.freeze()
         async with broadcaster.run_listener():
             with run_scheduler(services):
                 yield

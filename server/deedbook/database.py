@@ -35,7 +35,7 @@ def connect_database(database_url: str) -> Engine:
             max_overflow=10,
             pool_pre_ping=True,
             hide_parameters=True,
-            connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+            connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c datestyle=ISO"},
         )
         engine.connect().close()
     except ArgumentError:

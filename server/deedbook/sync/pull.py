@@ -5,7 +5,19 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import create_model
-from sqlalchemy import ColumnElement, Executable, bindparam, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Executable,
+    Numeric,
+    Text,
+    Uuid,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from deedbook.accounts.models import Account
@@ -96,10 +108,15 @@ def build_records_query(collection_name: str) -> Executable:
     collection = COLLECTIONS[collection_name]
     model = collection.model
     columns = [
-        getattr(model, name).label(field.alias)
+        select_json_value(getattr(model, name)).label(field.alias)
         for name, field in collection.record_schema.model_fields.items()
     ]
     return select(*columns).where(build_range_condition(model)).order_by(model.revision)
+
+
+def select_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """These types' text is already their JSON value, and reading text builds no Python object."""
+    return column.cast(Text) if isinstance(column.type, Uuid | Numeric | Date) else column
 
 
 def build_range_condition(model: type[SyncedRow]) -> ColumnElement[bool]:
