@@ -1,26 +1,32 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { isBuiltInCategory } from '@/domain/ledger/categories';
 import type { TransactionsByMonth } from '@/domain/ledger/ledger';
-import { getOwnerIdOn } from '@/domain/portfolio/ownership';
+import { getOwnerIdOn, type Ownership } from '@/domain/portfolio/ownership';
 import type { Currency, Property, Transaction, TransactionKind } from '@/lib/api/types';
-import {
-  selectProfile,
-  selectRecords,
-  selectRecordsById,
-  type RecordsById,
-} from './recordSelectors';
+import { selectProfile, selectRecords, selectRecordsById } from './recordSelectors';
 import type { RootState } from './store';
+
+type Ownerships = ReadonlyMap<string, Ownership>;
+
+function serializeOwnerships(ownerships: Ownerships): string {
+  return [...ownerships]
+    .map(([id, { ownerId, ownerTransfers }]) => id + ownerId + JSON.stringify(ownerTransfers))
+    .sort()
+    .join();
+}
+
+/** Keeps its result while only other fields of the properties change. */
+const getOwnerships = lruMemoize((propertiesById: Ownerships) => propertiesById, {
+  resultEqualityCheck: (left, right) => serializeOwnerships(left) === serializeOwnerships(right),
+});
 
 /** Anticipates the server for a queued property write: its delete, or its change of owner. */
 const resolveMonth = weakMapMemoize(
-  (
-    transactions: readonly Transaction[],
-    propertiesById: RecordsById<'properties'>,
-  ): readonly Transaction[] => {
+  (transactions: readonly Transaction[], ownerships: Ownerships): readonly Transaction[] => {
     const getOwnerId = ({ propertyId, ownerId, date }: Transaction): string | undefined => {
       if (propertyId === null) return ownerId;
-      const property = propertiesById.get(propertyId);
-      return property && getOwnerIdOn(property, date);
+      const ownership = ownerships.get(propertyId);
+      return ownership && getOwnerIdOn(ownership, date);
     };
     if (transactions.every((transaction) => getOwnerId(transaction) === transaction.ownerId))
       return transactions;
@@ -33,12 +39,9 @@ const resolveMonth = weakMapMemoize(
 );
 
 const resolveMonths = lruMemoize(
-  (
-    transactionsByMonth: TransactionsByMonth,
-    propertiesById: RecordsById<'properties'>,
-  ): TransactionsByMonth => {
+  (transactionsByMonth: TransactionsByMonth, ownerships: Ownerships): TransactionsByMonth => {
     const months = [...transactionsByMonth].map(
-      ([month, transactions]) => [month, resolveMonth(transactions, propertiesById)] as const,
+      ([month, transactions]) => [month, resolveMonth(transactions, ownerships)] as const,
     );
     return new Map(months.filter(([, transactions]) => transactions.length > 0));
   },
@@ -48,7 +51,7 @@ const resolveMonths = lruMemoize(
 export function selectTransactionsByMonth(state: RootState): TransactionsByMonth {
   return resolveMonths(
     state.records.monthIndex.transactionsByMonth,
-    selectRecordsById(state, 'properties'),
+    getOwnerships(selectRecordsById(state, 'properties')),
   );
 }
 

@@ -76,10 +76,12 @@ function replacePartitions(
   getReplacements: (collection: CollectionName) => Partitions,
 ): RecordsState {
   const replacements = mapCollections(getReplacements);
-  const confirmed = mapCollections((collection) => ({
-    ...state.confirmed[collection],
-    ...replacements[collection],
-  }));
+  const confirmed = mapCollections((collection) => {
+    const isChanged = Object.keys(replacements[collection]).length > 0;
+    return isChanged
+      ? { ...state.confirmed[collection], ...replacements[collection] }
+      : state.confirmed[collection];
+  });
   return rebuildVisible({ ...state, confirmed }, (collection) =>
     Object.keys(replacements[collection]),
   );

@@ -15,11 +15,14 @@ async function fetchPages(
   onPage: (page: SyncPage) => void,
 ): Promise<void> {
   let page = await fetchSyncPage(client, cursor);
-  onPage(page);
   while (page.hasMore) {
-    page = await fetchSyncPage(client, page.cursor);
+    const nextPage = fetchSyncPage(client, page.cursor);
+    // Yielding lets the request leave, so the server prepares nextPage while page is applied.
+    await Promise.race([nextPage, new Promise((resolve) => setTimeout(resolve))]);
     onPage(page);
+    page = await nextPage;
   }
+  onPage(page);
 }
 
 /** Returns a save for each record that the phone holds in a newer version than pages do. */
