@@ -28,7 +28,7 @@ const TRANSFORMED_PACKAGES = [
 const logicProject = {
   displayName: 'logic',
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.ts'],
+  testMatch: ['**/*.test.ts', '!**/convergence/**'],
   moduleNameMapper,
   transform: {
     '\\.ts$': [
@@ -42,6 +42,13 @@ const logicProject = {
       },
     ],
   },
+};
+
+// Starts the real server.
+const convergenceProject = {
+  ...logicProject,
+  displayName: 'convergence',
+  testMatch: ['**/convergence/*.test.ts'],
 };
 
 // *.test.tsx files run once for each phone platform.
@@ -70,5 +77,10 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    logicProject,
+    convergenceProject,
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
 };

@@ -11,6 +11,7 @@ const TOKEN_LIFETIME_SECONDS = 900;
 
 /** An in-memory stand-in for one account on the API, with switches for its failures. */
 export class MemoryServer {
+  apiUrl = 'https://api.example.com';
   nowMs = NOW_MS;
   epoch = 1;
   pageSize = 1000;

@@ -11,7 +11,7 @@ import { MemoryStorage } from './memoryStorage';
 const openAccounts: Account[] = [];
 afterEach(() => Promise.all(openAccounts.splice(0).map((account) => account.close())));
 
-/** A phone's storage, clock and connection to a MemoryServer. launch() runs the real sync code on them. */
+/** A phone's storage, clock and connection to a server. launch() runs the real sync code on them. */
 export class TestPhone {
   readonly storage = new MemoryStorage();
   readonly fileStore = new MemoryFileStore();
@@ -24,7 +24,7 @@ export class TestPhone {
   private isOnline = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
-  constructor(server: MemoryServer) {
+  constructor(server: Pick<MemoryServer, 'apiUrl' | 'nowMs' | 'issueTokens' | 'adapter'>) {
     this.tokens = server.issueTokens();
     this.services = {
       fileStore: this.fileStore,
@@ -41,7 +41,7 @@ export class TestPhone {
         },
       },
       network: {
-        apiUrl: 'https://api.example.com',
+        apiUrl: server.apiUrl,
         httpAdapter: (config) =>
           this.isOnline
             ? server.adapter(config)
