@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from deedbook.account_data.files import generate_file_entries
 from deedbook.account_data.zip_stream import ZipEntry
 from deedbook.accounts.models import Account
 from deedbook.accounts.service import build_profile
@@ -20,6 +21,7 @@ def generate_export_entries(services: Services, account: Account) -> Iterator[Zi
     for name, collection in COLLECTIONS.items():
         pages = read_record_pages(services, account.id, collection)
         yield ZipEntry(f"records/{name}.json", encode_json_array(pages))
+    yield from generate_file_entries(services, account.id)
 
 
 def read_record_pages(

@@ -13,15 +13,15 @@ const FAILURE_MESSAGE =
 /** The archive holds any banking details in plain text, so it needs the same unlock as they do. */
 export function useAccountExport() {
   const { network, sharing } = useServices();
-  const { session, sync } = useAccount();
+  const { session, sync, uploads } = useAccount();
   const today = useToday();
   const needsUnlock = useRecords('recurringBills').some(hasBankingDetails);
   const { isRunning, runAction } = useAsyncAction(() => FAILURE_MESSAGE);
 
   const shareArchive = (): Promise<void> =>
     runAction(async () => {
-      // Queued writes reach the server first, so the archive has them.
-      await sync.requestSync();
+      // Queued writes and files reach the server first, so the archive has them.
+      await Promise.all([sync.requestSync(), uploads.requestRun()]);
       await sharing.shareDownload(
         `${network.apiUrl}/account/export`,
         { Authorization: `Bearer ${await session.getAccessToken()}` },
