@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from deedbook.admin.console import mount_console
 from deedbook.body_limits import BodyLimitMiddleware
 from deedbook.errors import add_error_handlers
 from deedbook.jobs.scheduler import run_scheduler
@@ -38,4 +39,5 @@ def create_app(services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     app.include_router(api_router)
+    mount_console(app, services)
     return app

@@ -40,6 +40,10 @@ class SubscriptionRequiredError(ApiError):
     status_code = 402
 
 
+class ForbiddenError(ApiError):
+    status_code = 403
+
+
 class NotFoundError(ApiError):
     status_code = 404
 
@@ -50,6 +54,10 @@ class ConflictError(ApiError):
 
 class ContentTooLargeError(ApiError):
     status_code = 413
+
+
+class QuotaExceededError(ApiError):
+    status_code = 429
 
 
 class UnavailableError(ApiError):

@@ -1,7 +1,9 @@
 """Production entry point: `uvicorn --factory deedbook.main:create_production_app`."""
 
+import httpx
 from fastapi import FastAPI
 
+from deedbook.admin.identity_provider import GoogleIdentityProvider
 from deedbook.app import create_app
 from deedbook.auth.google import GoogleTokenVerifier, create_certificate_transport
 from deedbook.calendar_links.network import SystemFeedNetwork
@@ -14,10 +16,17 @@ from deedbook.settings import load_settings
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
+    console_verifier = GoogleTokenVerifier(
+        [settings.console_google_client_id], create_certificate_transport()
+    )
     services = Services(
         settings=settings,
         engine=connect_database(settings.database_url),
+        advisor_client=httpx.AsyncClient(),
         clock=SystemClock(),
+        console_identity_provider=GoogleIdentityProvider(
+            settings, httpx.Client(), console_verifier
+        ),
         mailer=SmtpMailer(settings),
         feed_network=SystemFeedNetwork(),
         token_verifier=GoogleTokenVerifier(

@@ -2,11 +2,13 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Annotated
 
+import httpx
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
+from deedbook.admin.identity_provider import IdentityProvider
 from deedbook.auth.identity import TokenVerifier
 from deedbook.calendar_links.network import FeedNetwork
 from deedbook.clock import Clock
@@ -21,7 +23,9 @@ class Services:
 
     settings: Settings
     engine: Engine
+    advisor_client: httpx.AsyncClient
     clock: Clock
+    console_identity_provider: IdentityProvider
     mailer: Mailer
     feed_network: FeedNetwork
     token_verifier: TokenVerifier

@@ -1,7 +1,15 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, SecretStr, StringConstraints, ValidationError, field_validator
+from pydantic import (
+    EmailStr,
+    Field,
+    HttpUrl,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode
 
 LongSecret = Annotated[SecretStr, Field(min_length=32)]
@@ -23,6 +31,14 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
+    advisor_url: HttpUrl | None = None
+    advisor_model: str = ""
+    advisor_api_key: SecretStr = SecretStr("")
+    # The app waits 60 seconds for an answer.
+    advisor_timeout_seconds: Annotated[float, Field(gt=0, le=55)] = 25
+    console_google_client_id: str = ""
+    console_google_client_secret: SecretStr = SecretStr("")
+    console_https_only: bool = True
     media_directory: Path
     media_quota_bytes: int = 5 * 1024**3
     access_token_lifetime_seconds: int = 15 * 60

@@ -1,6 +1,7 @@
 """Controls for end-to-end tests."""
 
 from fastapi import APIRouter, Request
+from fastapi.responses import HTMLResponse
 
 from deedbook.accounts.models import SubscriptionStatus
 from deedbook.accounts.service import lock_account
@@ -11,8 +12,10 @@ from deedbook.jobs.scheduler import run_job
 from deedbook.schemas import ApiModel, Timestamp
 from deedbook.services import ServicesDep
 from deedbook.sync.events import publish_profile_change
+from dev.demo.community import generate_posts
 from dev.stand_ins.clock import AdjustableClock
 from dev.stand_ins.feed_network import FeedResponse, MemoryFeedNetwork
+from dev.stand_ins.identity_provider import render_account_chooser
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 
@@ -41,12 +44,23 @@ def set_clock(update: ClockUpdate, services: ServicesDep) -> None:
     services.clock.set_now(update.now)
 
 
+@router.get("/console-accounts")
+def show_account_chooser(state: str) -> HTMLResponse:
+    return HTMLResponse(render_account_chooser(state))
+
+
 @router.post("/jobs/{name}", status_code=204)
 def trigger_job(name: str, services: ServicesDep) -> None:
     jobs_by_name = {job.name: job for job in JOBS}
     if name not in jobs_by_name:
         raise NotFoundError(f"name={name} is not one of {sorted(jobs_by_name)}")
     run_job(jobs_by_name[name], services)
+
+
+@router.post("/posts", status_code=204)
+def create_posts(post_count: int, account: CurrentAccount, services: ServicesDep) -> None:
+    with services.database.begin() as session:
+        generate_posts(session, account.id, post_count)
 
 
 @router.put("/subscription", status_code=204)

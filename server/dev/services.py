@@ -1,6 +1,7 @@
 from pathlib import Path
 
-from pydantic import SecretStr
+import httpx
+from pydantic import HttpUrl, SecretStr
 from sqlalchemy import Engine
 
 from deedbook.services import Services
@@ -8,6 +9,8 @@ from deedbook.settings import Settings
 from dev.demo.bookings import build_demo_feeds
 from dev.stand_ins.clock import AdjustableClock
 from dev.stand_ins.feed_network import MemoryFeedNetwork
+from dev.stand_ins.identity_provider import DevIdentityProvider
+from dev.stand_ins.language_model import answer_completion_request
 from dev.stand_ins.mailer import MemoryMailer
 from dev.stand_ins.token_verifier import DevTokenVerifier
 
@@ -24,6 +27,9 @@ def create_dev_services(
         encryption_secret=SecretStr("development-only-secret-for-account-numbers"),
         mail_from="deedbook@example.com",
         smtp_host="smtp.example",
+        advisor_url=HttpUrl("https://model.example/v1/chat/completions"),
+        advisor_model="stand-in",
+        console_https_only=False,
         media_directory=media_directory,
         scheduler_enabled=scheduler_enabled,
     )
@@ -32,7 +38,9 @@ def create_dev_services(
         settings=settings,
         engine=engine,
         mailer=MemoryMailer(),
+        advisor_client=httpx.AsyncClient(transport=httpx.MockTransport(answer_completion_request)),
         clock=clock,
+        console_identity_provider=DevIdentityProvider(),
         feed_network=MemoryFeedNetwork(build_demo_feeds(clock.get_now().date())),
         token_verifier=DevTokenVerifier(),
     )

@@ -2,6 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from deedbook.main import create_production_app
+from tests.admin.support import create_browser
 
 REQUIRED_VARIABLES = {
     "JWT_SECRET": "s" * 32,
@@ -49,3 +50,10 @@ def test_production_app_exits_with_empty_client_ids(monkeypatch):
 
     with pytest.raises(SystemExit, match="GOOGLE_CLIENT_IDS"):
         create_production_app()
+
+
+def test_console_sign_in_without_google_client_returns_503():
+    response = create_browser(create_production_app()).post("/admin/login")
+
+    assert response.status_code == 503
+    assert "CONSOLE_GOOGLE_CLIENT_ID" in response.text

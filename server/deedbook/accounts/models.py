@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from deedbook.database import Base
 from deedbook.schemas import Country, Currency
 
+ConsoleRole = Literal["editor", "administrator"]
 SubscriptionStatus = Literal["active", "grace", "none"]
 
 
@@ -30,6 +31,7 @@ class Account(Base):
     time_zone: Mapped[str] = mapped_column(default="UTC")
 
     is_moderator: Mapped[bool] = mapped_column(default=False)
+    console_role: Mapped[ConsoleRole | None]
 
     access_until: Mapped[datetime]
     # When set, it replaces the status that access_until implies.

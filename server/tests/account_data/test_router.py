@@ -8,6 +8,7 @@ from deedbook.account_data import export
 from deedbook.database import Base
 from deedbook.sync.registry import COLLECTIONS
 from tests.auto_post.support import create_posting_property, run_auto_post
+from tests.community.support import create_comment, create_post
 from tests.recurring_bills.support import create_bill
 from tests.support import create_owner, create_transaction, list_live_records, request_tokens
 
@@ -21,7 +22,13 @@ def read_exported_records(client, collection_name):
 
 
 def test_export_has_the_profile_and_every_collection(client):
-    expected_paths = {"profile.json", *(f"records/{name}.json" for name in COLLECTIONS)}
+    expected_paths = {
+        "profile.json",
+        "advisor/messages.json",
+        "community/comments.json",
+        "community/posts.json",
+        *(f"records/{name}.json" for name in COLLECTIONS),
+    }
 
     assert set(download_export(client).namelist()) == expected_paths
 
@@ -71,3 +78,23 @@ def test_deletion_keeps_other_accounts(client, other_client):
     client.delete("/account")
 
     assert list_live_records(other_client, "owners") == [owner]
+
+
+def test_export_has_only_own_posts_and_comments(client, other_client):
+    create_post(client, "Own post")
+    create_comment(client, create_post(other_client), "Own comment")
+
+    archive = download_export(client)
+
+    for name, expected_body in [("posts", "Own post"), ("comments", "Own comment")]:
+        records = json.loads(archive.read(f"community/{name}.json"))
+        assert [record["body"] for record in records] == [expected_body]
+
+
+def test_export_has_only_own_advisor_messages(client, other_client):
+    for member in [client, other_client]:
+        member.post("/advisor", json={"text": "How is a trust taxed?"})
+
+    messages = json.loads(download_export(client).read("advisor/messages.json"))
+
+    assert [message["role"] for message in messages] == ["user", "assistant"]
