@@ -83,7 +83,8 @@ test('an inspection made offline arrives whole on a second device after a restar
   expect(await listRecords(account, 'inspections')).toEqual([]);
 
   await page.reload();
-  await openMoreRow(page, '\\d+ changes waiting');
+  await openMoreRow(page, 'Settings');
+  await expect(getText(page, /changes waiting to sync/)).toBeVisible();
   await page.unrouteAll();
   await expect(getText(page, 'Everything is synced')).toBeVisible({ timeout: 45_000 });
   const secondPage = await (await browser.newContext()).newPage();

@@ -10,7 +10,13 @@ import {
   pressButton,
 } from '../support/app';
 import { API_URL } from '../support/environment';
-import { chooseFiles, downloadMedia, getDemoFilePath, openMoreRow } from '../support/media';
+import {
+  chooseFiles,
+  downloadMedia,
+  getDemoFilePath,
+  openMoreRow,
+  takePhoto,
+} from '../support/media';
 import { catchSharedFile } from '../support/sharedFiles';
 
 const SAMPLE_PDF_PATH = getDemoFilePath('sample.pdf');
@@ -43,9 +49,9 @@ test('acceptance 9: a denied camera permission gets an explanation and the file 
 test('a scan can be retaken and is stored as a JPEG', async ({ page, context }) => {
   await context.grantPermissions(['camera']);
   await pressButton(page, 'Scan a document');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await pressButton(page, 'Retake');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await pressButton(page, 'Use photo');
 
   expect((await downloadOnlyDocument()).toString('hex', 0, 3)).toBe('ffd8ff');

@@ -3,7 +3,7 @@ import { createAccount, createProperty, signIn } from '../support/account';
 import { fillFields, getText, openDashboard, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
-import { chooseFiles, getDemoFilePath, openMoreRow } from '../support/media';
+import { chooseFiles, getDemoFilePath, openMoreRow, takePhoto } from '../support/media';
 
 test.describe('demo account', () => {
   test.beforeEach(async ({ page }) => openDashboard(page, await signIn('investor@example.com')));
@@ -67,7 +67,7 @@ test('adding a first document', async ({ page, context }) => {
   await pressButton(page, /^Take a photo/);
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await captureScreen(page, 'add-file-camera');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await captureScreen(page, 'add-file-retake');
   await pressButton(page, 'Use photo');
   await fillFields(page, { Name: 'Electrical certificate of compliance for the garden cottage' });

@@ -23,6 +23,14 @@ export async function chooseFiles(
   await chooser.setFiles(files);
 }
 
+/** In a browser, expo-camera reports that it is ready before the video has its first frame. */
+export async function takePhoto(page: Page): Promise<void> {
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await pressButton(page, 'Take photo');
+}
+
 export async function addItemPhoto(page: Page, itemName: string, fileName: string): Promise<void> {
   await pressButton(page, `Add photo of ${itemName}`);
   await chooseFiles(page, getDemoFilePath(fileName), /^Choose from photos/);

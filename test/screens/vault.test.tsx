@@ -69,6 +69,7 @@ it('warns before signing out with a file that was not uploaded', async () => {
   await addFiles(createPdf('Deed.pdf'));
   await pressButton('Save document');
   await pressButton('Back');
+  await pressButton('Settings');
   await pressButton(/^Sign out/);
   expect(screen.getByText(/loses 1 change that only this phone has/)).toBeOnTheScreen();
 });

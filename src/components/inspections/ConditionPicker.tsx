@@ -32,9 +32,9 @@ export function ConditionPicker({ label, value, onChange }: ConditionPickerProps
             aria-label={`${label}: ${option.label}`}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-auto flex-row items-center justify-center gap-1 rounded-xl active:opacity-70 ${className}`}
+            className={`min-h-11 flex-1 flex-row items-center justify-center gap-0.5 rounded-xl active:opacity-70 ${className}`}
           >
-            {isSelected && <Icon icon={Check} color={color} size={15} />}
+            {isSelected && <Icon icon={Check} color={color} size={13} />}
             <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
               {option.label}
             </Text>
