@@ -6,11 +6,9 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 const CHECKOUT_URL = 'https://checkout.example/?reference=1';
 const client = axios.create();
-jest
-  .spyOn(client, 'get')
-  .mockImplementation(async (path) => ({
-    data: path === '/billing/checkout' ? { url: CHECKOUT_URL } : { subscription: 'none' },
-  }));
+jest.spyOn(client, 'get').mockImplementation(async (path) => ({
+  data: path === '/billing/checkout' ? { url: CHECKOUT_URL } : { subscription: 'none' },
+}));
 
 it("opens the server's checkout address", async () => {
   await createServerBilling(client).purchase();
