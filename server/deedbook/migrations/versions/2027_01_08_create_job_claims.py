@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "42a82e053dfa"
-down_revision = "230ac28647f6"
+down_revision = "c26154a0491e"
 
 
 def upgrade() -> None:
