@@ -5,15 +5,21 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTimeZoneUpdate } from '@/hooks/account/useTimeZoneUpdate';
+import { useQueryListeners } from '@/hooks/online/useQueryListeners';
 import { useTheme } from '@/hooks/useTheme';
 import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import { TransactionFormScreen } from '@/screens/accounting/TransactionFormScreen';
 import { TransactionsScreen } from '@/screens/accounting/TransactionsScreen';
+import { AdvisorScreen } from '@/screens/advisor/AdvisorScreen';
 import { BillFormScreen } from '@/screens/bills/BillFormScreen';
 import { BookingFormScreen } from '@/screens/bookings/BookingFormScreen';
 import { CalendarLinkFormScreen } from '@/screens/bookings/CalendarLinkFormScreen';
 import { CalendarLinksScreen } from '@/screens/bookings/CalendarLinksScreen';
 import { PropertyBookingsScreen } from '@/screens/bookings/PropertyBookingsScreen';
+import { CommunityScreen } from '@/screens/community/CommunityScreen';
+import { ModerationScreen } from '@/screens/community/ModerationScreen';
+import { PostFormScreen } from '@/screens/community/PostFormScreen';
+import { PostScreen } from '@/screens/community/PostScreen';
 import { ContactFormScreen } from '@/screens/contacts/ContactFormScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
@@ -24,6 +30,8 @@ import { InspectionPhotoScreen } from '@/screens/inspections/InspectionPhotoScre
 import { InspectionScreen } from '@/screens/inspections/InspectionScreen';
 import { InspectionsScreen } from '@/screens/inspections/InspectionsScreen';
 import { RoomFormScreen } from '@/screens/inspections/RoomFormScreen';
+import { ArticleScreen } from '@/screens/learn/ArticleScreen';
+import { LearnScreen } from '@/screens/learn/LearnScreen';
 import { PhotoScreen } from '@/screens/media/PhotoScreen';
 import { UploadsScreen } from '@/screens/media/UploadsScreen';
 import { OwnerFormScreen } from '@/screens/owners/OwnerFormScreen';
@@ -91,6 +99,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator() {
+  useQueryListeners();
   useTimeZoneUpdate();
 
   return (
@@ -100,17 +109,23 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
+        <Stack.Screen name="Advisor" component={AdvisorScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="BondCalculator" component={BondCalculatorScreen} />
         <Stack.Screen name="BuyToLet" component={BuyToLetScreen} />
         <Stack.Screen name="CalendarLinks" component={CalendarLinksScreen} />
+        <Stack.Screen name="Community" component={CommunityScreen} />
         <Stack.Screen name="Contacts" component={ContactsScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="Growth" component={GrowthScreen} />
         <Stack.Screen name="Inspection" component={InspectionScreen} />
         <Stack.Screen name="Inspections" component={InspectionsScreen} />
+        <Stack.Screen name="Learn" component={LearnScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Owners" component={OwnersScreen} />
+        <Stack.Screen name="Post" component={PostScreen} />
         <Stack.Screen name="PropertyBookings" component={PropertyBookingsScreen} />
         <Stack.Screen name="OwnerTax" component={OwnerTaxScreen} />
         <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
@@ -150,6 +165,7 @@ export function RootNavigator() {
           <Stack.Screen name="InspectionItemForm" component={InspectionItemFormScreen} />
           <Stack.Screen name="OwnerForm" component={OwnerFormScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="PostForm" component={PostFormScreen} />
           <Stack.Screen name="RoomForm" component={RoomFormScreen} />
           <Stack.Screen name="SaleForm" component={SaleFormScreen} />
           <Stack.Screen name="TaxYearForm" component={TaxYearFormScreen} />

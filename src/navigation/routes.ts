@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { InterestMonth } from '@/domain/tax/bondInterest';
 import type { LedgerSelection } from '@/hooks/ledger/useLedger';
-import type { CollectionName, Draft, VaultTab } from '@/lib/api/types';
+import type { Article, CollectionName, Draft, Post, VaultTab } from '@/lib/api/types';
 import type { FileDescription } from '@/lib/services/sharing';
 
 /** draft is a whole record to edit, or the fields that a new record starts with. */
@@ -20,6 +20,8 @@ export type TabParams = {
 };
 
 export type RootParams = {
+  Advisor: undefined;
+  Article: { article: Article };
   BillForm: FormParams<'recurringBills'>;
   BondInterestForm: { propertyId: string; months: InterestMonth[] };
   BondCalculator: undefined;
@@ -28,6 +30,7 @@ export type RootParams = {
   CalendarLinkForm: FormParams<'calendarLinks'>;
   CalendarLinks: { propertyId: string } | undefined;
   CaptionForm: { photo: Draft<'propertyPhotos'> };
+  Community: undefined;
   ContactForm: FormParams<'contacts'>;
   Contacts: undefined;
   Document: { documentId: string };
@@ -41,12 +44,16 @@ export type RootParams = {
   InspectionItemForm: { item: Draft<'inspectionItems'> };
   InspectionPhoto: { itemId: string; mediaId: string };
   Inspections: { propertyId?: string } | undefined;
+  Learn: undefined;
+  Moderation: undefined;
   NotSaved: undefined;
   OwnerForm: FormParams<'owners'>;
   Owners: undefined;
   OwnerTax: { ownerId: string; taxYear: number };
   Paywall: undefined;
   Photo: { mediaId: string; title: string; file?: FileDescription };
+  Post: { post: Post };
+  PostForm: undefined;
   PropertyBookings: { propertyId: string };
   PropertyDetail: { propertyId: string };
   PropertyForm: FormParams<'properties'>;

@@ -1,11 +1,13 @@
 import type { AxiosInstance } from 'axios';
 import { revokeTokens } from '@/lib/api/auth';
 import { createAuthenticatedClient, createPublicClient } from '@/lib/api/client';
+import { serverApi } from '@/lib/api/serverApi';
 import { getAccountId, TokenSession } from '@/lib/api/tokenSession';
 import type { TokenPair } from '@/lib/api/types';
 import type { SyncServices } from '@/lib/services/types';
 import { createStore, type AppStore } from '@/store/store';
 import { AccountStorage } from './accountStorage';
+import { createArticleCache } from './articleCache';
 import { MediaFiles } from './mediaFiles';
 import { SyncEngine } from './syncEngine';
 import { UploadQueue } from './uploadQueue';
@@ -37,8 +39,8 @@ export function openAccount(
   const publicClient = createPublicClient(network, requests.signal);
   const session = new TokenSession(tokens, { publicClient, tokenStorage, clock, onRefreshRefused });
   const client = createAuthenticatedClient(network, session, requests.signal);
-  const store = createStore();
   const storage = new AccountStorage(keyValueStorage, id);
+  const store = createStore({ client, articleCache: createArticleCache(storage) });
   const sync = new SyncEngine({ services, store, storage, client, session });
   const media = new MediaFiles(services.fileStore, client, id);
   const uploads = new UploadQueue({ services, store, storage, client, media });
@@ -50,6 +52,8 @@ export function openAccount(
 
   async function close(): Promise<void> {
     await stopActivity();
+    // Cancels the cache's eviction timers, which would keep the store in memory.
+    store.dispatch(serverApi.util.resetApiState());
     await storage.close();
   }
 

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import fc from 'fast-check';
 import { selectActiveCurrency, selectTransactionsByMonth } from '@/store/ledgerSelectors';
 import { entriesQueued, recordsReceived } from '@/store/recordsSlice';
@@ -10,7 +11,10 @@ const property = buildProperty();
 const updatedAt = '2027-01-08T00:00:00.000Z';
 
 function createLedgerStore(transactions: Transaction[]) {
-  const store = createStore();
+  const store = createStore({
+    client: axios,
+    articleCache: { readArticles: jest.fn(), replaceArticles: jest.fn() },
+  });
   store.dispatch(recordsReceived({ properties: [property], transactions }));
   return store;
 }

@@ -1,14 +1,22 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useManualSync } from '@/hooks/sync/useSyncStatus';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useTheme } from '@/hooks/useTheme';
 
-function useScrollProps() {
+function useScrollProps(refreshContent?: () => unknown) {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isRefreshing, refreshRecords } = useManualSync();
+  const { sync } = useAccount();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await (refreshContent ? refreshContent() : sync.requestSync());
+    setIsRefreshing(false);
+  }
+
   return {
     contentContainerStyle: { paddingHorizontal: 16, paddingBottom: insets.bottom + 24 },
     keyboardDismissMode: 'on-drag',
@@ -16,7 +24,7 @@ function useScrollProps() {
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refreshRecords}
+        onRefresh={handleRefresh}
         tintColor={palette.muted}
         colors={[palette.chart]}
       />
@@ -36,16 +44,18 @@ export function ScreenScroll({ children }: { children: ReactNode }) {
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** Cards that scroll with the list, above its rows. */
   header?: ReactNode;
+  /** Awaited on pull to refresh, in place of a sync. */
+  refreshContent?: () => unknown;
 }
 
 // A row that is added at the top must come into view, not extend the list above it.
 const NO_POSITION_ANCHOR = { disabled: true };
 
 /** The virtualised form of ScreenScroll. */
-export function ScreenList<Item>({ header, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item>({ header, refreshContent, ...props }: ScreenListProps<Item>) {
   return (
     <FlashList
-      {...useScrollProps()}
+      {...useScrollProps(refreshContent)}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       {...props}

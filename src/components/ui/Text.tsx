@@ -6,6 +6,8 @@ const VARIANT_CLASSES = {
   display: 'font-heading text-[32px] leading-[40px]',
   title: 'font-heading text-[24px] leading-[32px]',
   heading: 'font-heading text-[17px] leading-[24px]',
+  reading: 'font-regular text-[16px] leading-[26px]',
+  message: 'font-regular text-[15px] leading-[22px]',
   body: 'font-regular text-[15px] leading-[20px]',
   bodyMedium: 'font-medium text-[15px] leading-[20px]',
   bodyStrong: 'font-semibold text-[15px] leading-[20px]',

@@ -27,9 +27,15 @@ export type ValueHistory = SyncedRecord<'valueHistories'>;
 export type VaultDocument = SyncedRecord<'documents'>;
 export type VaultTab = SyncedRecord<'vaultTabs'>;
 
+export type AdvisorMessage = Schemas['AdvisorMessageRecord'];
+export type AdvisorUsage = Schemas['AdvisorUsage'];
+export type Article = Schemas['ArticleRecord'];
 export type FieldError = Schemas['FieldError'];
+export type Post = Schemas['FeedPost'];
 export type Profile = Schemas['Profile'];
 export type ProfileChanges = Partial<Pick<Profile, keyof Schemas['ProfileWrite']>>;
+export type ReportedPost = Schemas['ReportedPost'];
+export type ReportReason = Schemas['ReportWrite']['reason'];
 export type SyncPage = Schemas['SyncPage'];
 export type TokenPair = Schemas['TokenPair'];
 

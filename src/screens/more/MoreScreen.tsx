@@ -4,6 +4,7 @@ import { ContactsMenuRow } from '@/components/contacts/ContactsMenuRow';
 import { InspectionsRow } from '@/components/inspections/InspectionsRow';
 import { TabScreen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
+import { LearnAndShareSection } from '@/components/learn/LearnAndShareSection';
 import { OwnersMenuRow } from '@/components/owners/OwnersMenuRow';
 import { ListCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,6 +28,7 @@ export function MoreScreen() {
             <ContactsMenuRow />
           </ListCard>
         </MenuSection>
+        <LearnAndShareSection />
       </ScreenScroll>
     </TabScreen>
   );

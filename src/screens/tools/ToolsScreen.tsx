@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { AdvisorCard } from '@/components/advisor/AdvisorCard';
 import { GoalList } from '@/components/goals/GoalList';
 import { TabScreen } from '@/components/layout/Screen';
 import { CalculatorGrid } from '@/components/tools/CalculatorGrid';
@@ -11,6 +12,7 @@ export function ToolsScreen() {
       <GoalList
         header={
           <>
+            <AdvisorCard />
             <CalculatorGrid />
             <ListHeading
               title="Goals"

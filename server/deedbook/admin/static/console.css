@@ -18,8 +18,13 @@ aside.navbar .btn {
   color: #ffffff;
 }
 
-.card {
-  border-radius: 16px;
+aside.navbar .navbar-nav .nav-link {
+  color: #b9dcda;
+}
+
+aside.navbar .navbar-nav .nav-link.active {
+  color: #ffffff;
+  font-weight: 600;
 }
 
 .form-switch.h-100 {
