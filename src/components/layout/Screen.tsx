@@ -18,7 +18,7 @@ interface ScreenProps {
 export function TabScreen({ title, actions, children }: ScreenProps) {
   return (
     <ScreenBackground>
-      <View className="min-h-16 flex-row items-center gap-2 px-4">
+      <View className="min-h-16 flex-row items-center gap-2 px-4 max-[359px]:gap-0.5">
         <Text
           variant="title"
           role="heading"

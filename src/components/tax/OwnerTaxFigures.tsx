@@ -31,7 +31,6 @@ export function OwnerTaxFigures({ summary }: { summary: OwnerSummary }) {
             label="Net"
             value={formatMoney(netCents, currency)}
             color={getDeficitColor(netCents)}
-            isEndAligned
           />
         </StatRow>
       </View>

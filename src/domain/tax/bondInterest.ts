@@ -1,6 +1,5 @@
 import { calculateAnnuityFactor, calculateMonthlyRate } from '@/domain/calculators/bond';
 import {
-  countDays,
   countMonthsBetween,
   getMonthRange,
   isInRange,
@@ -52,8 +51,9 @@ function clampToHolding(
   };
 }
 
+/** Unless the range is empty, start and end are in the same month. */
 function countInclusiveDays({ start, end }: DateRange): number {
-  return Math.max(0, countDays(start, end) + 1);
+  return end < start ? 0 : Number(end.slice(8)) - Number(start.slice(8)) + 1;
 }
 
 /** Returns the finished months of scope in which a bonded property has no interest, with estimates. */

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '@/domain/arrays';
-import type { DateRange } from '@/domain/dates/calendar';
+import { getMonth, isInRange, type DateRange } from '@/domain/dates/calendar';
 import { getTaxTreatment } from '@/domain/ledger/categories';
-import { filterLedger, type Totals, type TransactionsByMonth } from '@/domain/ledger/ledger';
+import type { Totals, TransactionsByMonth } from '@/domain/ledger/ledger';
 import { toCents } from '@/domain/money/cents';
 import type { Currency, Owner, Transaction } from '@/lib/api/types';
 
@@ -27,27 +27,37 @@ export interface OwnerSummary extends TaxScope, Totals {
   excluded: CategoryTotal[];
 }
 
+type TotalsByProperty = Map<string | null, CategoryTotal[]>;
+
+function addTransaction(
+  totalsByProperty: TotalsByProperty,
+  { propertyId, category, kind, amount }: Transaction,
+): void {
+  const totals = totalsByProperty.get(propertyId) ?? [];
+  if (totals.length === 0) totalsByProperty.set(propertyId, totals);
+  const total = totals.find(
+    (candidate) => candidate.category === category && candidate.kind === kind,
+  );
+  if (total) total.amountCents += toCents(amount);
+  else totals.push({ propertyId, category, kind, amountCents: toCents(amount) });
+}
+
 function sumByCategory(
   transactionsByMonth: TransactionsByMonth,
   { owner, range, currency }: TaxScope,
 ): CategoryTotal[] {
-  const { months } = filterLedger(transactionsByMonth, { ownerId: owner.id, range, currency });
-  const totalsByProperty = new Map<string | null, CategoryTotal[]>();
-  for (const { transactions } of months) {
-    for (const { propertyId, category, kind, amount } of transactions) {
-      const totals = totalsByProperty.get(propertyId) ?? [];
-      const total = totals.find(
-        (candidate) => candidate.category === category && candidate.kind === kind,
-      );
-      if (total) total.amountCents += toCents(amount);
-      else
-        totalsByProperty.set(propertyId, [
-          ...totals,
-          { propertyId, category, kind, amountCents: toCents(amount) },
-        ]);
+  const totalsByProperty: TotalsByProperty = new Map();
+  for (const [month, transactions] of transactionsByMonth) {
+    if (month < getMonth(range.start) || month > getMonth(range.end)) continue;
+    for (const transaction of transactions) {
+      const isInScope =
+        transaction.ownerId === owner.id &&
+        transaction.currency === currency &&
+        isInRange(transaction.date, range);
+      if (isInScope) addTransaction(totalsByProperty, transaction);
     }
   }
-  return [...totalsByProperty.values()].flat();
+  return ([] as CategoryTotal[]).concat(...totalsByProperty.values());
 }
 
 export function sumCategoryTotals(totals: readonly CategoryTotal[]): Totals {

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function TransactionsScreen({ route }: ScreenProps<'Transactions'>) {
   const ledgerState = useLedger(route.params.selection);
   return (
-    <Screen title="Transactions" actions={<LedgerActions {...ledgerState} />}>
+    <Screen title="Entries" actions={<LedgerActions {...ledgerState} />}>
       <LedgerList {...ledgerState} />
     </Screen>
   );
