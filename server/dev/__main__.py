@@ -40,6 +40,8 @@ def main(scratch: Annotated[bool, typer.Option(help=SCRATCH_HELP)] = False) -> N
             port=int(os.environ.get("PORT", "8000")),
             log_level="warning" if scratch else "info",
             access_log=False,
+            # Above Node's 5 s, so that a test client never reuses a connection as it closes.
+            timeout_keep_alive=60,
             timeout_graceful_shutdown=2,
         )
 

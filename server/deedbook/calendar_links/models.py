@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from deedbook.bookings.models import Platform
+from deedbook.encryption import EncryptedText
 from deedbook.sync.models import OnDelete, SyncedRow, build_table_args
 
 LinkStatus = Literal["ok", "error"]
@@ -17,7 +18,7 @@ class CalendarLink(SyncedRow):
     property_id: Mapped[UUID]
     platform: Mapped[Platform]
     # A secret: it grants read access to the calendar. Never log it.
-    url: Mapped[str]
+    url: Mapped[str] = mapped_column(EncryptedText)
     status: Mapped[LinkStatus]
     # The time of the last successful sync.
     last_sync_at: Mapped[datetime | None]
