@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SheetFrame } from '@/components/ui/Sheet';
 import type { Editor } from '@/hooks/forms/useEditorForm';
 import { DiscardPrompt } from './DiscardPrompt';
-import { FormScroll } from './FormScroll';
+import { FormScroll, SheetFormScroll } from './FormScroll';
 
 interface FormProps {
   title: string;
@@ -65,7 +65,7 @@ export function FormSheet(props: FormProps) {
   return (
     <FormGuard {...props}>
       <SheetFrame title={props.title} onClose={goBack} action={<DeleteButton {...props} />}>
-        <FormScroll>{props.children}</FormScroll>
+        <SheetFormScroll>{props.children}</SheetFormScroll>
         <View className="px-4">
           <SubmitButton {...props} />
         </View>

@@ -1,31 +1,70 @@
 import { useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { FormScrollContext } from '@/hooks/forms/useChoiceField';
+import { FormScrollContext, type FormScrollRefs } from '@/hooks/forms/useChoiceField';
 
-// Room above the keyboard for the Save button and the focused field's error.
-const KEYBOARD_CLEARANCE = 112;
 const FOOTER_HEIGHT = 76;
+// Room under the focused field for its error.
+const ERROR_HEIGHT = 36;
 
-/** Keeps the focused field above the keyboard, and lets a field with an error scroll into view. */
+/** Lets a field with an error scroll into view. */
+function FormContent({
+  scrollRef,
+  contentRef,
+  children,
+}: FormScrollRefs & { children: ReactNode }) {
+  const refs = useMemo(() => ({ scrollRef, contentRef }), [contentRef, scrollRef]);
+  return (
+    <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-4">
+      <FormScrollContext value={refs}>{children}</FormScrollContext>
+    </View>
+  );
+}
+
+/** For a full screen, which the keyboard covers. Keeps the focused field above the footer. */
 export function FormScroll({ children }: { children: ReactNode }) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const refs = useMemo(() => ({ scrollRef, contentRef }), []);
-
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={FOOTER_HEIGHT + ERROR_HEIGHT}
       extraKeyboardSpace={FOOTER_HEIGHT}
       keyboardShouldPersistTaps="handled"
     >
-      <View ref={contentRef} collapsable={false} className="gap-3 px-4 pb-4">
-        <FormScrollContext value={refs}>{children}</FormScrollContext>
-      </View>
+      <FormContent scrollRef={scrollRef} contentRef={contentRef}>
+        {children}
+      </FormContent>
     </KeyboardAwareScrollView>
+  );
+}
+
+/** For a sheet, which rises above the keyboard and may shrink. Keeps the focused field in view. */
+export function SheetFormScroll({ children }: { children: ReactNode }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!KeyboardController.isVisible() || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) =>
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, top + height + ERROR_HEIGHT - layout.height),
+          animated: false,
+        }),
+    );
+  }
+
+  return (
+    <ScrollView ref={scrollRef} onLayout={revealFocusedInput} keyboardShouldPersistTaps="handled">
+      <FormContent scrollRef={scrollRef} contentRef={contentRef}>
+        {children}
+      </FormContent>
+    </ScrollView>
   );
 }

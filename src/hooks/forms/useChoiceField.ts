@@ -11,7 +11,7 @@ export interface FieldProps<Values extends FieldValues, Output> {
   onEdit?: () => void;
 }
 
-interface FormScrollRefs {
+export interface FormScrollRefs {
   scrollRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
   contentRef: RefObject<View | null>;
 }
