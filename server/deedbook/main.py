@@ -3,6 +3,7 @@
 import httpx
 from fastapi import FastAPI
 
+from deedbook.access_log import omit_query_strings
 from deedbook.admin.identity_provider import GoogleIdentityProvider
 from deedbook.app import create_app
 from deedbook.auth.google import GoogleTokenVerifier, create_certificate_transport
@@ -16,6 +17,7 @@ from deedbook.settings import load_settings
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
+    omit_query_strings()
     console_verifier = GoogleTokenVerifier(
         [settings.console_google_client_id], create_certificate_transport()
     )

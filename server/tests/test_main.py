@@ -1,3 +1,5 @@
+import logging
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -57,3 +59,12 @@ def test_console_sign_in_without_google_client_returns_503():
 
     assert response.status_code == 503
     assert "CONSOLE_GOOGLE_CLIENT_ID" in response.text
+
+
+def test_access_log_omits_query_string(caplog):
+    create_production_app()
+
+    with caplog.at_level(logging.INFO, "uvicorn.access"):
+        logging.getLogger("uvicorn.access").info("%s %s %d", "GET", "/admin/callback?code=c", 303)
+
+    assert caplog.messages == ["GET /admin/callback 303"]
