@@ -1,6 +1,7 @@
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from deedbook.imports.schemas import MAX_IMPORT_BYTES
 from deedbook.media.schemas import MAX_FILE_BYTES
 
 MAX_BODY_BYTES = 4 * 1024 * 1024
@@ -9,6 +10,7 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 # The routes that accept more than MAX_BODY_BYTES. Each checks its file's exact size itself.
 MAX_BODY_BYTES_BY_PATH = {
+    "/imports/preview": MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES,
     "/media": MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
 }
 

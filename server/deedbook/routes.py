@@ -14,6 +14,8 @@ from deedbook.documents.router import router as documents_router
 from deedbook.errors import FieldErrorResponse
 from deedbook.goals.router import router as goals_router
 from deedbook.health.router import router as health_router
+from deedbook.import_batches.router import router as import_batches_router
+from deedbook.imports.router import router as imports_router
 from deedbook.inspection_items.router import router as inspection_items_router
 from deedbook.inspections.router import router as inspections_router
 from deedbook.media.router import router as media_router
@@ -41,6 +43,8 @@ api_router.include_router(contacts_router)
 api_router.include_router(documents_router)
 api_router.include_router(goals_router)
 api_router.include_router(health_router)
+api_router.include_router(import_batches_router)
+api_router.include_router(imports_router)
 api_router.include_router(inspection_items_router)
 api_router.include_router(inspections_router)
 api_router.include_router(media_router)

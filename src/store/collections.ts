@@ -10,6 +10,7 @@ interface CollectionConfig<Name extends CollectionName> {
 /** Parents are listed before their children. */
 export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } = {
   goals: {},
+  importBatches: {},
   owners: {},
   properties: {},
   bookings: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },

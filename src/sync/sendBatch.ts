@@ -2,7 +2,7 @@ import { isAxiosError, type AxiosInstance } from 'axios';
 import type { OutboxEntry, RecordEntry, Rejection } from '@/domain/records/writes';
 import { getResponseStatus, isPermanentRefusal } from '@/lib/api/errors';
 import {
-  deleteRecord,
+  deleteRecords,
   MAX_LIST_LENGTH,
   postRecord,
   putProfile,
@@ -19,13 +19,13 @@ export interface EntryOutcome {
   rejection?: Rejection;
 }
 
-/** Returns the leading saves to one collection, or else the first entry alone. */
+/** Returns the leading saves or deletes of one collection, or else the first entry alone. */
 export function getNextBatch(entries: readonly OutboxEntry[]): OutboxEntry[] {
   const [first] = entries;
-  if (first.operation !== 'save') return [first];
+  if (first.operation !== 'save' && first.operation !== 'delete') return [first];
   const candidates = entries.slice(0, MAX_LIST_LENGTH);
   const endIndex = candidates.findIndex(
-    (entry) => entry.operation !== 'save' || entry.collection !== first.collection,
+    (entry) => entry.operation !== first.operation || entry.collection !== first.collection,
   );
   return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
 }
@@ -39,10 +39,8 @@ function getResultRejection({ status, errors }: WriteResult): Rejection | undefi
   return status === 'invalid' ? { reason: 'invalid', errors } : { reason: 'superseded' };
 }
 
-function getErrorRejection(error: unknown, entry: OutboxEntry): Rejection | undefined {
-  const status = getResponseStatus(error);
-  if (status === 404 && entry.operation === 'delete') return undefined;
-  if (status === 402) return { reason: 'subscription' };
+function getErrorRejection(error: unknown): Rejection | undefined {
+  if (getResponseStatus(error) === 402) return { reason: 'subscription' };
   if (isAxiosError<Schemas['FieldErrorResponse']>(error) && error.response?.status === 422) {
     return { reason: 'invalid', errors: error.response.data.detail };
   }
@@ -63,14 +61,10 @@ async function requestOutcomes(
         { entry, record, rejection: record.deletedAt ? { reason: 'superseded' } : undefined },
       ];
     }
-    case 'delete': {
-      const record = await deleteRecord(client, entry.collection, toRequestBody(entry));
-      return [
-        { entry, record, rejection: record.deletedAt ? undefined : { reason: 'superseded' } },
-      ];
-    }
+    case 'delete':
     case 'save': {
-      const results = await putRecords(
+      const sendList = entry.operation === 'save' ? putRecords : deleteRecords;
+      const results = await sendList(
         client,
         entry.collection,
         (batch as RecordEntry[]).map(toRequestBody),
@@ -93,6 +87,6 @@ export async function sendBatch(
     return await requestOutcomes(client, batch);
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
-    return batch.map((entry) => ({ entry, rejection: getErrorRejection(error, entry) }));
+    return batch.map((entry) => ({ entry, rejection: getErrorRejection(error) }));
   }
 }

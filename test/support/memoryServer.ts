@@ -109,14 +109,16 @@ export class MemoryServer {
     return [200, { mediaId }];
   }
 
-  private routeWrite({ method, url = '', data, params }: InternalAxiosRequestConfig): Reply {
-    const [, path, id] = url.split('/');
-    const collection = COLLECTION_NAMES.find((name) => getCollectionPath(name) === `/${path}`);
+  private routeWrite({ method, url = '', data }: InternalAxiosRequestConfig): Reply {
+    const collection = COLLECTION_NAMES.find((name) =>
+      [getCollectionPath(name), `/sync/deletions/${name}`].includes(url),
+    );
     if (!collection) return [404];
     if (this.profile.subscription === 'none') return [402];
-    if (method === 'delete') return this.deleteRecord(collection, id, params.updatedAt);
 
     const body = JSON.parse(data);
+    if (url.startsWith('/sync/deletions/'))
+      return [200, body.map((deletion: SyncedRecord) => this.deleteRecord(collection, deletion))];
     if (method === 'put')
       return [200, body.map((record: SyncedRecord) => this.putRecord(collection, record))];
     const stored = this.records[collection].get(body.id);
@@ -141,11 +143,14 @@ export class MemoryServer {
     };
   }
 
-  private deleteRecord(collection: CollectionName, id: string, updatedAt: string): Reply {
+  private deleteRecord(collection: CollectionName, { id, updatedAt }: SyncedRecord) {
     const stored = this.records[collection].get(id);
-    if (!stored) return [404];
-    if (updatedAt <= stored.updatedAt) return [200, stored];
-    return [200, this.storeRecord(collection, { ...stored, updatedAt, deletedAt: updatedAt })];
+    if (!stored) return { status: 'stored', record: null, errors: [] };
+    const record =
+      updatedAt > stored.updatedAt
+        ? this.storeRecord(collection, { ...stored, updatedAt, deletedAt: updatedAt })
+        : stored;
+    return { status: record.deletedAt ? 'stored' : 'superseded', record, errors: [] };
   }
 
   private readPage(cursor: string): Reply {

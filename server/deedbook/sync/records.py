@@ -1,4 +1,4 @@
-"""The four write operations behind every collection's routes."""
+"""The write operations behind every collection's routes."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -10,11 +10,11 @@ from fastapi import Depends
 from pydantic import ValidationError
 
 from deedbook.auth.dependencies import SubscribedAccount
-from deedbook.errors import InvalidFieldError, build_field_errors
+from deedbook.errors import InvalidFieldError, NotFoundError, build_field_errors
 from deedbook.services import Services, ServicesDep
 from deedbook.sync.collection import Collection
 from deedbook.sync.models import RowT
-from deedbook.sync.schemas import RecordT, WriteResult, WriteT
+from deedbook.sync.schemas import DeletionResult, RecordT, RecordWrite, WriteResult, WriteT
 from deedbook.sync.transaction import begin_write
 from deedbook.sync.writes import (
     WriteOutcome,
@@ -83,6 +83,30 @@ class AccountRecords:
         with begin_write(self.services, self.account_id) as writer:
             row = apply_delete(writer, collection, record_id, updated_at)
         return collection.record_schema.model_validate(row)
+
+    def delete_records(
+        self, collection: Collection[RowT, WriteT, RecordT], deletions: Sequence[RecordWrite]
+    ) -> list[DeletionResult]:
+        """Returns one result per deletion, in order. A refused one does not affect the others."""
+        results: dict[int, DeletionResult] = {}
+        rows: dict[int, RowT] = {}
+        with begin_write(self.services, self.account_id) as writer:
+            writer.preload_rows(collection.model, [deletion.id for deletion in deletions])
+            for index, deletion in enumerate(deletions):
+                try:
+                    rows[index] = apply_delete(writer, collection, deletion.id, deletion.updated_at)
+                except NotFoundError:
+                    results[index] = DeletionResult(status="stored")
+                except InvalidFieldError as error:
+                    errors = build_field_errors(error.errors())
+                    results[index] = DeletionResult(status="invalid", errors=errors)
+
+        for index, row in rows.items():
+            results[index] = DeletionResult(
+                status="stored" if row.deleted_at else "superseded",
+                record=collection.record_schema.model_validate(row),
+            )
+        return [results[index] for index in range(len(deletions))]
 
 
 def build_invalid_result(error: ValidationError | InvalidFieldError) -> WriteResult[RecordT]:

@@ -10,6 +10,7 @@ from deedbook.calendar_links.service import CALENDAR_LINKS
 from deedbook.contacts.service import CONTACTS
 from deedbook.documents.service import DOCUMENTS
 from deedbook.goals.service import GOALS
+from deedbook.import_batches.service import IMPORT_BATCHES
 from deedbook.inspection_items.service import INSPECTION_ITEMS
 from deedbook.inspections.service import INSPECTIONS
 from deedbook.owners.service import OWNERS
@@ -29,6 +30,7 @@ COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
     "contacts": CONTACTS,
     "documents": DOCUMENTS,
     "goals": GOALS,
+    "importBatches": IMPORT_BATCHES,
     "inspectionItems": INSPECTION_ITEMS,
     "inspections": INSPECTIONS,
     "owners": OWNERS,

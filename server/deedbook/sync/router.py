@@ -7,10 +7,13 @@ from pydantic_core import to_json
 from sqlalchemy.exc import OperationalError
 
 from deedbook.auth.dependencies import CurrentAccount
-from deedbook.errors import UnauthorizedError
+from deedbook.errors import NotFoundError, UnauthorizedError
 from deedbook.services import ServicesDep
 from deedbook.sync.cursor import CURSOR_PATTERN, INITIAL_CURSOR
 from deedbook.sync.pull import SyncPage, read_page
+from deedbook.sync.records import Records
+from deedbook.sync.registry import COLLECTIONS
+from deedbook.sync.schemas import DeletionList, DeletionResult
 from deedbook.sync.socket import serve_revisions
 
 router = APIRouter(prefix="/sync", tags=["sync"])
@@ -25,6 +28,16 @@ def pull_changes(
     """Answers 409 if `since` predates a database restore."""
     page = read_page(services, account, since)
     return Response(to_json(page, by_alias=True), media_type="application/json")
+
+
+@router.post("/deletions/{collection_name}")
+def delete_records(
+    collection_name: str, deletions: DeletionList, records: Records
+) -> list[DeletionResult]:
+    """The list form of each collection's DELETE. collection_name is a key of `changes`."""
+    if collection_name not in COLLECTIONS:
+        raise NotFoundError(f"collection_name={collection_name!r} does not exist")
+    return records.delete_records(COLLECTIONS[collection_name], deletions)
 
 
 @router.websocket("/events")

@@ -3,7 +3,7 @@ from typing import Annotated, Generic, Literal, TypeVar
 from uuid import UUID
 
 from fastapi import Body, Query
-from pydantic import SkipValidation
+from pydantic import SerializeAsAny, SkipValidation
 
 from deedbook.errors import FieldError
 from deedbook.schemas import ApiModel, Timestamp
@@ -30,6 +30,7 @@ RecordT = TypeVar("RecordT", bound=StoredRecord)
 
 # put_records validates each item separately, so one invalid item does not fail the list.
 WriteList = Annotated[list[SkipValidation[WriteT]], Body(max_length=MAX_LIST_LENGTH)]
+DeletionList = Annotated[list[RecordWrite], Body(max_length=MAX_LIST_LENGTH)]
 DeletionTimestamp = Annotated[Timestamp, Query(alias="updatedAt")]
 
 
@@ -39,3 +40,9 @@ class WriteResult(ApiModel, Generic[RecordT]):
     status: Literal["stored", "superseded", "invalid"]
     record: RecordT | None = None
     errors: list[FieldError] = []  # noqa: RUF012
+
+
+class DeletionResult(WriteResult[StoredRecord]):
+    """record has every field of its collection. It is null if the id does not exist."""
+
+    record: SerializeAsAny[StoredRecord] | None = None

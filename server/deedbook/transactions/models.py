@@ -10,7 +10,7 @@ from deedbook.sync.models import OnDelete, SyncedRow, build_table_args
 
 ReceiptMime = Literal["image/jpeg", "application/pdf"]
 TransactionKind = Literal["income", "expense"]
-TransactionSource = Literal["manual", "auto_monthly", "booking", "bill"]
+TransactionSource = Literal["manual", "auto_monthly", "booking", "bill", "import"]
 
 
 class Transaction(SyncedRow):

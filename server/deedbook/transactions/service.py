@@ -26,7 +26,7 @@ class TransactionCollection(Collection[Transaction, TransactionWrite, Transactio
         values["currency"] = write.currency or (property_row or row or writer.account).currency
         if property_row is not None:
             values["owner_id"] = get_owner_id_on(property_row, write.date)
-        if row is not None:
+        if row is not None and not is_imported_again(write, row):
             values |= {"source": row.source, "source_ref": row.source_ref}
         return values
 
@@ -46,6 +46,11 @@ class TransactionCollection(Collection[Transaction, TransactionWrite, Transactio
 
 
 TRANSACTIONS = TransactionCollection()
+
+
+def is_imported_again(write: TransactionWrite, row: Transaction) -> bool:
+    """An imported row's id is derived from its content, so a later import can restore it."""
+    return row.deleted_at is not None and row.source == write.source == "import"
 
 
 def reassign_transaction_owners(writer: AccountWriter) -> None:

@@ -18,6 +18,7 @@ from dev.demo.bookings import seed_bookings
 from dev.demo.community import seed_community
 from dev.demo.contacts import seed_contacts
 from dev.demo.goals import seed_goals
+from dev.demo.imports import seed_imports
 from dev.demo.inspections import seed_inspections
 from dev.demo.ledger import seed_ledger
 from dev.demo.media import seed_property_photos, seed_receipts, seed_vault, store_demo_files
@@ -88,6 +89,7 @@ def seed_records(services: Services, account_id: UUID) -> None:
         seed_portfolio(writer)
         seed_contacts(writer)
         seed_goals(writer)
+        seed_imports(writer)
         seed_inspections(writer)
         seed_ledger(writer)
         seed_bills(writer)

@@ -17,7 +17,12 @@ import { useIsPending, useRecord } from '@/hooks/records/useRecords';
 import type { Transaction } from '@/lib/api/types';
 import { getCategoryIcon } from './categoryIcons';
 
-const SOURCE_LABELS = { auto_monthly: 'Automatic', booking: 'Booking', bill: 'Bill' };
+const SOURCE_LABELS = {
+  auto_monthly: 'Automatic',
+  booking: 'Booking',
+  bill: 'Bill',
+  import: 'Imported',
+};
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,

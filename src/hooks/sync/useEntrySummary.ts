@@ -58,6 +58,8 @@ export function useEntrySummary(entry: OutboxEntry): EntrySummary {
         detail: 'Goal',
         openForm: () => navigate('GoalForm', { draft: record }),
       };
+    case 'importBatches':
+      return { title: record.fileName, detail: 'Import' };
     case 'inspectionItems':
       return { title: record.item, detail: joinDetails('Inspection', record.room, record.note) };
     case 'inspections':

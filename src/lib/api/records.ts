@@ -40,13 +40,13 @@ export async function putRecords(
   return (await client.put<WriteResult[]>(getCollectionPath(collection), bodies)).data;
 }
 
-export async function deleteRecord(
+export async function deleteRecords(
   client: AxiosInstance,
   collection: CollectionName,
-  { id, updatedAt }: RecordBody,
-): Promise<SyncedRecord> {
-  const path = `${getCollectionPath(collection)}/${id}`;
-  return (await client.delete<SyncedRecord>(path, { params: { updatedAt } })).data;
+  bodies: RecordBody[],
+): Promise<WriteResult[]> {
+  const deletions = bodies.map(({ id, updatedAt }) => ({ id, updatedAt }));
+  return (await client.post<WriteResult[]>(`/sync/deletions/${collection}`, deletions)).data;
 }
 
 export async function putProfile(client: AxiosInstance, changes: ProfileChanges): Promise<Profile> {

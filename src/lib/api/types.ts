@@ -14,6 +14,7 @@ export type Draft<Name extends CollectionName> = Omit<
 
 export type Contact = SyncedRecord<'contacts'>;
 export type Goal = SyncedRecord<'goals'>;
+export type ImportBatch = SyncedRecord<'importBatches'>;
 export type Inspection = SyncedRecord<'inspections'>;
 export type InspectionItem = SyncedRecord<'inspectionItems'>;
 export type Booking = SyncedRecord<'bookings'>;
