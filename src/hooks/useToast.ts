@@ -4,7 +4,7 @@ import { createRequiredContext } from './createRequiredContext';
 export interface Toast {
   message: string;
   isError?: boolean;
-  onUndo?: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
 export const CurrentToastContext = createContext<Toast | null>(null);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,8 +12,9 @@ import { calculateOccupancyPct, summarizeBookings } from '@/domain/bookings/summ
 import { addMonths, getMonth, getMonthRange } from '@/domain/dates/calendar';
 import { formatShortMonth } from '@/domain/dates/formatDate';
 import { formatMoney, formatPercent } from '@/domain/money/formatMoney';
-import { usePropertyBookings } from '@/hooks/bookings/useBookings';
+import { usePropertyBookings, type BookingSelection } from '@/hooks/bookings/useBookings';
 import { useAppSelector } from '@/hooks/records/useRecords';
+import type { Filters } from '@/hooks/useFilters';
 import { useToday } from '@/hooks/useToday';
 import type { Property } from '@/lib/api/types';
 import { selectBookingsToReview } from '@/store/bookingSelectors';
@@ -21,20 +22,23 @@ import { MonthCalendar } from './MonthCalendar';
 
 export function BookingCalendarCard({
   property,
+  filters: { selection, updateSelection },
   propertyFilter,
 }: {
   property: Property;
+  filters: Filters<BookingSelection>;
   propertyFilter?: ReactNode;
 }) {
   const { navigate } = useNavigation();
   const bookings = usePropertyBookings(property.id);
   const bookingsToReview = useAppSelector(selectBookingsToReview);
-  const [month, setMonth] = useState(getMonth(useToday()));
+  const today = useToday();
 
+  const month = selection.month ?? getMonth(today);
   const range = getMonthRange(month);
   const { amountCents, nightlyRateCents } = summarizeBookings(bookings, range);
   const shiftMonth = (monthCount: number): void =>
-    setMonth(getMonth(addMonths(range.start, monthCount)));
+    updateSelection({ month: getMonth(addMonths(range.start, monthCount)) });
 
   return (
     <Card>

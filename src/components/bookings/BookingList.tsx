@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScreenList } from '@/components/layout/ScreenContent';
 import { ListCardSlice } from '@/components/ui/Card';
-import { useBookingHistory } from '@/hooks/bookings/useBookings';
+import { useBookingHistory, type BookingSelection } from '@/hooks/bookings/useBookings';
+import type { Filters } from '@/hooks/useFilters';
 import type { Booking, Property } from '@/lib/api/types';
 import { BookingCalendarCard } from './BookingCalendarCard';
 import { BookingRow } from './BookingRow';
@@ -13,13 +14,19 @@ type Item = { type: 'historyHeader' } | { type: 'review' | 'history'; booking: B
 
 interface BookingListProps {
   property: Property;
+  filters: Filters<BookingSelection>;
   propertyFilter?: ReactNode;
   bookingsToReview: Booking[];
 }
 
 /** A property's calendar, the entries to review, and the property's history. */
-export function BookingList({ property, propertyFilter, bookingsToReview }: BookingListProps) {
-  const history = useBookingHistory(property);
+export function BookingList({
+  property,
+  filters,
+  propertyFilter,
+  bookingsToReview,
+}: BookingListProps) {
+  const history = useBookingHistory(property, filters);
   const inReview = new Set(bookingsToReview);
   const settledBookings = history.bookings.filter(
     (booking) => booking.status === 'confirmed' || !inReview.has(booking),
@@ -53,7 +60,11 @@ export function BookingList({ property, propertyFilter, bookingsToReview }: Book
     <ScreenList
       header={
         <>
-          <BookingCalendarCard property={property} propertyFilter={propertyFilter} />
+          <BookingCalendarCard
+            property={property}
+            filters={filters}
+            propertyFilter={propertyFilter}
+          />
           <ReviewHeader propertyId={property.id} reviewCount={bookingsToReview.length} />
         </>
       }

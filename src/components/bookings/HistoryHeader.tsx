@@ -40,13 +40,13 @@ export function HistoryHeader({
               label: formatTaxYear(year, history.taxYearStart),
             }))}
             value={history.taxYear}
-            onChange={history.setTaxYear}
+            onChange={(taxYear) => history.updateSelection({ taxYear })}
           />
           <FilterChip
             label="Platform"
             options={PLATFORM_OPTIONS}
             value={history.platform}
-            onChange={history.setPlatform}
+            onChange={(platform) => history.updateSelection({ platform })}
           />
         </ChipRow>
         {summary.platforms.length > 0 && (

@@ -54,7 +54,7 @@ export function CategorySheet({ kind, value, onChange, onClose }: CategorySheetP
 
   return (
     <Sheet title="Category" onClose={onClose}>
-      <SearchField label="Search or type your own" onSearch={setQuery} />
+      <SearchField label="Search or type your own" query={query} onSearch={setQuery} />
       <View role="radiogroup">
         {options
           .filter(({ label }) => matchesQuery(label))

@@ -45,6 +45,7 @@ export function LedgerFilters({
       {query !== null && (
         <SearchField
           label="Search transactions"
+          query={query}
           onSearch={setQuery}
           onClose={() => setQuery(null)}
         />

@@ -51,10 +51,7 @@ export const LedgerSummaryCard = memo(function LedgerSummaryCard({
         formatTooltip={(index) => describePeriod(periods[index])}
       />
       <Text variant="caption" color="muted">
-        {joinDetails(
-          formatDateRange(range),
-          formatCount(ledger.transactionCount, 'entry', 'entries'),
-        )}
+        {joinDetails(formatDateRange(range), formatCount(ledger.transactionCount, 'transaction'))}
       </Text>
     </Card>
   );

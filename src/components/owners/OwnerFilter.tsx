@@ -1,6 +1,7 @@
 import { FilterChip } from '@/components/ui/FilterChip';
 import { toRecordOptions } from '@/domain/forms/fields';
 import { useOwners } from '@/hooks/owners/useOwners';
+import { useSwitchToOwnerCurrency } from '@/hooks/owners/useSwitchToOwnerCurrency';
 
 interface OwnerFilterProps {
   value: string | undefined;
@@ -8,7 +9,14 @@ interface OwnerFilterProps {
   emptyLabel?: string;
 }
 
-export function OwnerFilter(props: OwnerFilterProps) {
+export function OwnerFilter({ onChange, ...props }: OwnerFilterProps) {
   const options = [{ value: undefined, label: 'All owners' }, ...toRecordOptions(useOwners())];
-  return <FilterChip label="Owner" options={options} {...props} />;
+  const switchToOwnerCurrency = useSwitchToOwnerCurrency();
+
+  function selectOwner(ownerId: string | undefined): void {
+    switchToOwnerCurrency(ownerId);
+    onChange(ownerId);
+  }
+
+  return <FilterChip label="Owner" options={options} onChange={selectOwner} {...props} />;
 }

@@ -7,10 +7,10 @@ import { PropertyCard } from './PropertyCard';
 
 export function PropertyList({
   properties,
-  onClearSearch,
+  onClearFilters,
 }: {
   properties: Property[];
-  onClearSearch: () => void;
+  onClearFilters: () => void;
 }) {
   return (
     <ScreenList
@@ -25,7 +25,7 @@ export function PropertyList({
           title="No matching properties"
           message="Try another name or owner."
         >
-          <Button variant="secondary" label="Show all" onPress={onClearSearch} />
+          <Button variant="secondary" label="Show all" onPress={onClearFilters} />
         </EmptyState>
       }
     />

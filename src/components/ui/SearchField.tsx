@@ -11,6 +11,8 @@ const DEBOUNCE_MS = 200;
 
 interface SearchFieldProps {
   label: string;
+  /** The applied query. It is the initial text, and a change to '' clears the text. */
+  query: string;
   /** Must keep its identity between renders, as a state setter does. */
   onSearch: (query: string) => void;
   /** Given for a field that a search button opens; such a field takes the focus. */
@@ -18,9 +20,14 @@ interface SearchFieldProps {
 }
 
 /** Holds the typed text itself, so a keystroke does not re-render the list. */
-export function SearchField({ label, onSearch, onClose }: SearchFieldProps) {
+export function SearchField({ label, query, onSearch, onClose }: SearchFieldProps) {
   const { palette } = useTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(query);
+  const [previousQuery, setPreviousQuery] = useState(query);
+  if (query !== previousQuery) {
+    setPreviousQuery(query);
+    if (query === '') setText('');
+  }
 
   useEffect(() => {
     const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_MS);

@@ -21,7 +21,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
-      toast.onUndo || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);
@@ -39,9 +39,9 @@ export function ToastOutlet() {
   const insets = useSafeAreaInsets();
   if (!toast) return null;
 
-  function undoAction(): void {
+  function runAction(): void {
     showToast(null);
-    toast?.onUndo?.();
+    toast?.action?.onPress();
   }
 
   // An error is shown at the top, because the keyboard may still be open.
@@ -56,7 +56,7 @@ export function ToastOutlet() {
         position: 'absolute',
         left: 16,
         right: 16,
-        pointerEvents: toast.onUndo ? 'auto' : 'none',
+        pointerEvents: toast.action ? 'auto' : 'none',
         ...position,
       }}
     >
@@ -69,14 +69,14 @@ export function ToastOutlet() {
         <Text color="on-summary" className="flex-1 py-3.5">
           {toast.message}
         </Text>
-        {toast.onUndo && (
+        {toast.action && (
           <Pressable
             role="button"
-            onPress={undoAction}
+            onPress={runAction}
             className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
           >
             <Text variant="bodyStrong" color="summary-line">
-              Undo
+              {toast.action.label}
             </Text>
           </Pressable>
         )}

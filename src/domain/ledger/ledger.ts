@@ -44,7 +44,7 @@ export function calculateTotals(transactions: readonly Transaction[]): Totals {
   return { incomeCents, expenseCents, netCents: incomeCents - expenseCents };
 }
 
-function createPredicate({
+export function createLedgerPredicate({
   currency,
   range,
   ownerId,
@@ -69,7 +69,7 @@ export function filterLedger(
   filter: LedgerFilter,
 ): Ledger {
   const { range } = filter;
-  const isMatch = createPredicate(filter);
+  const isMatch = createLedgerPredicate(filter);
   const months: LedgerMonth[] = [];
   for (const [month, monthTransactions] of transactionsByMonth) {
     if (range && (month < getMonth(range.start) || month > getMonth(range.end))) continue;

@@ -3,7 +3,7 @@ import { getMonth, isInRange, type DateRange } from '@/domain/dates/calendar';
 import { getTaxTreatment } from '@/domain/ledger/categories';
 import type { Totals, TransactionsByMonth } from '@/domain/ledger/ledger';
 import { toCents } from '@/domain/money/cents';
-import type { Currency, Owner, Transaction } from '@/lib/api/types';
+import type { Currency, Owner, Property, Transaction } from '@/lib/api/types';
 
 export const TAX_DISCLAIMER =
   'An estimate, not tax advice or a tax return. Check it with a qualified local professional.';
@@ -100,4 +100,13 @@ export function summarizeOwner(
 
 export function hasEntries({ operating, capital, excluded }: OwnerSummary): boolean {
   return operating.length + capital.length + excluded.length > 0;
+}
+
+/** An empty summary is omitted if its owner is archived or has properties in other currencies only. */
+export function isReportable(summary: OwnerSummary, properties: readonly Property[]): boolean {
+  if (hasEntries(summary)) return true;
+  const owned = properties.filter(({ ownerId }) => ownerId === summary.owner.id);
+  const usesCurrency =
+    owned.length === 0 || owned.some(({ currency }) => currency === summary.currency);
+  return usesCurrency && !summary.owner.archived;
 }

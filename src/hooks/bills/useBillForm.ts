@@ -9,11 +9,11 @@ import {
   type InitialBill,
 } from '@/domain/bills/billForm';
 import { listUnpaidOccurrences } from '@/domain/bills/schedule';
-import { isHeld } from '@/domain/portfolio/figures';
 import { buildWrite } from '@/domain/records/writes';
 import { useEditorForm, type EditorForm } from '@/hooks/forms/useEditorForm';
+import { useDefaultPropertyId } from '@/hooks/properties/useProperties';
 import { useActiveCurrency } from '@/hooks/records/useActiveCurrency';
-import { useAppSelector, useRecord, useRecords, useRecordsById } from '@/hooks/records/useRecords';
+import { useAppSelector, useRecord, useRecordsById } from '@/hooks/records/useRecords';
 import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -34,7 +34,7 @@ export function useBillForm(initialFields?: Partial<Draft<'recurringBills'>>): B
   const currency = useActiveCurrency();
   const paymentIds = useAppSelector(selectPaymentIds);
   const propertiesById = useRecordsById('properties');
-  const heldProperties = useRecords('properties').filter(isHeld);
+  const defaultPropertyId = useDefaultPropertyId();
   const storedBill = useRecord('recurringBills', initialFields?.id);
   const saveWrites = useSaveWrites();
   const deleteRecord = useDeleteRecord('recurringBills');
@@ -42,7 +42,7 @@ export function useBillForm(initialFields?: Partial<Draft<'recurringBills'>>): B
   const [initial] = useState((): InitialBill => {
     const draft = {
       ...createBillDraft(generateId(), today, currency),
-      propertyId: heldProperties.length === 1 ? heldProperties[0].id : null,
+      propertyId: defaultPropertyId ?? null,
       ...initialFields,
     };
     const [{ dueDate }] = listUnpaidOccurrences(draft, paymentIds, today);

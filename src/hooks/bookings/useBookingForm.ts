@@ -6,6 +6,7 @@ import {
 } from '@/domain/bookings/bookingForm';
 import { buildWrite } from '@/domain/records/writes';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
+import { useDefaultPropertyId } from '@/hooks/properties/useProperties';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
@@ -17,10 +18,12 @@ export function useBookingForm(initialFields?: Partial<Draft<'bookings'>>) {
   const { generateId } = useServices();
   const today = useToday();
   const isOnline = useIsOnline();
+  const defaultPropertyId = useDefaultPropertyId();
   const saveWrites = useSaveWrites();
   const deleteRecord = useDeleteRecord('bookings');
   const [draft] = useState(() => ({
     ...createBookingDraft(generateId(), initialFields?.start ?? today),
+    propertyId: defaultPropertyId ?? '',
     ...initialFields,
   }));
   const storedBooking = useRecord('bookings', initialFields?.id);
@@ -31,6 +34,7 @@ export function useBookingForm(initialFields?: Partial<Draft<'bookings'>>) {
     onSave: (fields) =>
       saveWrites([buildWrite('save', 'bookings', { ...draft, ...fields })], {
         message: isOnline ? 'Booking saved' : 'Saved. Accounting follows when you’re online.',
+        recordId: draft.id,
       }),
   });
 

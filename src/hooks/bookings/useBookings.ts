@@ -1,20 +1,35 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { findOverlappingIds, sortByStart } from '@/domain/bookings/nights';
-import { isInRange } from '@/domain/dates/calendar';
-import { getTaxYear, getTaxYearRange, getTaxYearStart } from '@/domain/dates/taxYear';
+import { getMonth, isInRange, type IsoMonth } from '@/domain/dates/calendar';
+import {
+  getTaxYear,
+  getTaxYearRange,
+  getTaxYearStart,
+  type TaxYearStart,
+} from '@/domain/dates/taxYear';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useProperties } from '@/hooks/properties/useProperties';
-import { useAppSelector, useRecord, useRecords } from '@/hooks/records/useRecords';
+import { useHiddenRecordToast } from '@/hooks/records/useHiddenRecordToast';
+import { useAppSelector, useRecords, useRecordsById } from '@/hooks/records/useRecords';
+import type { Filters } from '@/hooks/useFilters';
 import { useToday } from '@/hooks/useToday';
-import type { Platform, Property } from '@/lib/api/types';
+import type { Booking, Platform, Property } from '@/lib/api/types';
 import { selectBookingsToReview } from '@/store/bookingSelectors';
 
+/** An omitted field is the first property, every platform, or the period that contains today. */
+export interface BookingSelection {
+  propertyId?: string;
+  /** The calendar's month. */
+  month?: IsoMonth;
+  taxYear?: number;
+  platform?: Platform;
+}
+
 /** Chooses among the properties that are let short-term, or have bookings or a calendar link. */
-export function useBookingProperty() {
+export function useBookingProperty(selectedId: string | undefined) {
   const bookings = useRecords('bookings');
   const links = useRecords('calendarLinks');
   const allProperties = useProperties();
-  const [selectedId, selectProperty] = useState<string>();
 
   const properties = useMemo(() => {
     const usedIds = new Set([...bookings, ...links].map(({ propertyId }) => propertyId));
@@ -24,7 +39,6 @@ export function useBookingProperty() {
   return {
     properties,
     property: properties.find(({ id }) => id === selectedId) ?? properties.at(0),
-    selectProperty,
   };
 }
 
@@ -41,12 +55,20 @@ export function useReviewCount(): number {
   return useAppSelector((state) => selectBookingsToReview(state).length);
 }
 
-export function useBookingHistory(property: Property) {
+export function useBookingHistory(
+  property: Property,
+  { selection, updateSelection, replaceSelection }: Filters<BookingSelection>,
+) {
+  const profile = useProfile();
+  const ownersById = useRecordsById('owners');
+  const propertiesById = useRecordsById('properties');
   const bookings = usePropertyBookings(property.id);
-  const taxYearStart = getTaxYearStart(useProfile(), useRecord('owners', property.ownerId));
+
+  const getPropertyYearStart = (propertyId: string): TaxYearStart =>
+    getTaxYearStart(profile, ownersById.get(propertiesById.get(propertyId)?.ownerId ?? ''));
+  const taxYearStart = getPropertyYearStart(property.id);
   const currentTaxYear = getTaxYear(useToday(), taxYearStart);
-  const [taxYear, setTaxYear] = useState(currentTaxYear);
-  const [platform, setPlatform] = useState<Platform>();
+  const { taxYear = currentTaxYear, platform } = selection;
 
   const range = getTaxYearRange(taxYear, taxYearStart);
   const taxYears = new Set([
@@ -54,20 +76,30 @@ export function useBookingHistory(property: Property) {
     taxYear,
     ...bookings.map(({ start }) => getTaxYear(start, taxYearStart)),
   ]);
+  const isListed = (booking: Booking): boolean =>
+    booking.propertyId === property.id &&
+    isInRange(booking.start, range) &&
+    (platform === undefined || booking.platform === platform);
+
+  useHiddenRecordToast('bookings', {
+    isListed,
+    revealRecord: ({ propertyId, start }) =>
+      replaceSelection({
+        propertyId,
+        month: getMonth(start),
+        taxYear: getTaxYear(start, getPropertyYearStart(propertyId)),
+      }),
+  });
+
   return {
-    bookings: bookings.filter(
-      (booking) =>
-        isInRange(booking.start, range) &&
-        (platform === undefined || booking.platform === platform),
-    ),
+    bookings: bookings.filter(isListed),
     overlappingIds: useMemo(() => findOverlappingIds(bookings), [bookings]),
     taxYears: [...taxYears].sort((left, right) => right - left),
     range,
     taxYear,
     taxYearStart,
-    setTaxYear,
     platform,
-    setPlatform,
+    updateSelection,
   };
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@/domain/bookings/calendarLinkForm';
 import { buildWrite } from '@/domain/records/writes';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
+import { useDefaultPropertyId } from '@/hooks/properties/useProperties';
 import { useRecord, useRecords } from '@/hooks/records/useRecords';
 import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useServices } from '@/hooks/useServices';
@@ -15,10 +16,15 @@ import { useCalendarSync } from './useCalendarSync';
 
 export function useCalendarLinkForm(initialFields?: Partial<Draft<'calendarLinks'>>) {
   const { generateId } = useServices();
+  const defaultPropertyId = useDefaultPropertyId();
   const saveWrites = useSaveWrites();
   const deleteRecord = useDeleteRecord('calendarLinks');
   const { syncLinks } = useCalendarSync();
-  const [draft] = useState(() => ({ ...createCalendarLinkDraft(generateId()), ...initialFields }));
+  const [draft] = useState(() => ({
+    ...createCalendarLinkDraft(generateId()),
+    propertyId: defaultPropertyId ?? '',
+    ...initialFields,
+  }));
   const storedLink = useRecord('calendarLinks', initialFields?.id);
 
   const form = useEditorForm({

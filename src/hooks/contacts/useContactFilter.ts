@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { sortByName } from '@/domain/arrays';
 import type { Option } from '@/domain/forms/fields';
 import { createSearchMatcher, joinDetails } from '@/domain/text';
+import { useHiddenRecordToast } from '@/hooks/records/useHiddenRecordToast';
 import { useRecords, useRecordsById } from '@/hooks/records/useRecords';
 
 export function useContactFilter() {
@@ -28,12 +29,21 @@ export function useContactFilter() {
     });
   }, [allContacts, propertiesById, query, roleKey]);
 
+  useHiddenRecordToast('contacts', {
+    isListed: (contact) => contacts.some(({ id }) => id === contact.id),
+    revealRecord: () => {
+      selectRole(undefined);
+      setQuery('');
+    },
+  });
+
   return {
     contacts,
     hasContacts: allContacts.length > 0,
     roleOptions,
     roleKey,
     selectRole,
+    query,
     setQuery,
   };
 }

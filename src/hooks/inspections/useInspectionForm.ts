@@ -9,9 +9,9 @@ import {
 } from '@/domain/inspections/checklist';
 import { createInspectionFormSchema } from '@/domain/inspections/inspectionForm';
 import { DEFAULT_ROOMS } from '@/domain/inspections/templates';
-import { isHeld } from '@/domain/portfolio/figures';
 import { buildWrite, type Write } from '@/domain/records/writes';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
+import { useDefaultPropertyId } from '@/hooks/properties/useProperties';
 import { useAppSelector, useRecords, useRecordsById } from '@/hooks/records/useRecords';
 import { useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useServices } from '@/hooks/useServices';
@@ -28,14 +28,14 @@ export function useInspectionForm(initialFields: Partial<InspectionDraft> = {}) 
   const inspections = useRecords('inspections');
   const itemsByInspection = useAppSelector(selectItemsByInspection);
   const propertiesById = useRecordsById('properties');
-  const heldProperties = useRecords('properties').filter(isHeld);
+  const defaultPropertyId = useDefaultPropertyId();
   const saveWrites = useSaveWrites();
   const isNew = initialFields.id === undefined;
 
   const [draft] = useState<InspectionDraft>(() => ({
     id: generateId(),
     kind: 'move_in',
-    propertyId: heldProperties.length === 1 ? heldProperties[0].id : '',
+    propertyId: defaultPropertyId ?? '',
     date: today,
     status: 'draft',
     tenantLabel: '',

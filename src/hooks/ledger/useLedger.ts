@@ -1,12 +1,16 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { getTaxYear, getTaxYearRange, getTaxYearStart } from '@/domain/dates/taxYear';
-import { filterLedger, type LedgerFilter } from '@/domain/ledger/ledger';
+import { createLedgerPredicate, filterLedger, type LedgerFilter } from '@/domain/ledger/ledger';
 import { createTransactionSearch } from '@/domain/ledger/search';
 import { useCountry, useProfile } from '@/hooks/account/useProfile';
 import { useActiveCurrency } from '@/hooks/records/useActiveCurrency';
+import { useHiddenRecordToast } from '@/hooks/records/useHiddenRecordToast';
 import { useAppSelector, useIsLoaded, useRecord, useRecordsById } from '@/hooks/records/useRecords';
+import type { Filters } from '@/hooks/useFilters';
 import { useToday } from '@/hooks/useToday';
 import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
+import { currencySelected } from '@/store/viewSlice';
 
 /** The member's choices in the filter row. */
 export interface LedgerSelection extends Pick<
@@ -15,9 +19,20 @@ export interface LedgerSelection extends Pick<
 > {
   /** undefined is the tax year that contains today. */
   taxYear?: number | 'all';
+  /** null or undefined while the search field is closed. */
+  query?: string | null;
 }
 
-export function useLedger(initialSelection: LedgerSelection = {}) {
+/** Turns off the filter of an owner or a property that has been deleted. */
+function useValidSelection(selection: LedgerSelection): LedgerSelection {
+  const ownerId = useRecord('owners', selection.ownerId)?.id;
+  const property = useRecord('properties', selection.propertyId);
+  const propertyId = selection.propertyId && property?.id;
+  return useMemo(() => ({ ...selection, ownerId, propertyId }), [ownerId, propertyId, selection]);
+}
+
+/** selection must keep its identity between renders. */
+export function useFilteredLedger(selection: LedgerSelection) {
   const transactionsByMonth = useAppSelector(selectTransactionsByMonth);
   const isLoaded = useIsLoaded('transactions');
   const propertiesById = useRecordsById('properties');
@@ -25,50 +40,67 @@ export function useLedger(initialSelection: LedgerSelection = {}) {
   const { vocabulary } = useCountry();
   const activeCurrency = useActiveCurrency();
   const today = useToday();
-  const [selection, setSelection] = useState(initialSelection);
-  // null while the search field is closed.
-  const [query, setQuery] = useState<string | null>(null);
 
-  const owner = useRecord('owners', selection.ownerId);
+  const property = useRecord('properties', selection.propertyId);
+  const owner = useRecord('owners', selection.ownerId ?? property?.ownerId);
+  const currency = property?.currency ?? activeCurrency;
   const taxYearStart = useMemo(() => getTaxYearStart(profile, owner), [owner, profile]);
   const taxYear = selection.taxYear ?? getTaxYear(today, taxYearStart);
 
   const filter = useMemo(
     (): LedgerFilter => ({
       ...selection,
-      currency: propertiesById.get(selection.propertyId ?? '')?.currency ?? activeCurrency,
+      currency,
       range: taxYear === 'all' ? undefined : getTaxYearRange(taxYear, taxYearStart),
-      matchesSearch: query ? createTransactionSearch(query, propertiesById, vocabulary) : undefined,
+      matchesSearch: selection.query
+        ? createTransactionSearch(selection.query, propertiesById, vocabulary)
+        : undefined,
     }),
-    [activeCurrency, propertiesById, query, selection, taxYear, taxYearStart, vocabulary],
+    [currency, propertiesById, selection, taxYear, taxYearStart, vocabulary],
   );
   const ledger = useMemo(
     () => filterLedger(transactionsByMonth, filter),
     [filter, transactionsByMonth],
   );
 
-  const updateSelection = useCallback(
-    (changes: LedgerSelection) => setSelection((current) => ({ ...current, ...changes })),
-    [],
-  );
-
-  function clearFilters(): void {
-    setSelection({ taxYear: 'all' });
-    setQuery(null);
-  }
-
   return {
     ledger,
     filter,
     isLoaded,
     hasTransactions: transactionsByMonth.size > 0,
-    selection,
     taxYear,
     taxYearStart,
+  };
+}
+
+/** The state of a transaction list. */
+export function useLedger(filters: Filters<LedgerSelection>) {
+  const { updateSelection, replaceSelection } = filters;
+  const dispatch = useDispatch();
+  const profile = useProfile();
+  const selection = useValidSelection(filters.selection);
+  const filteredLedger = useFilteredLedger(selection);
+
+  const setQuery = useCallback(
+    (query: string | null) => updateSelection({ query }),
+    [updateSelection],
+  );
+
+  useHiddenRecordToast('transactions', {
+    isListed: createLedgerPredicate(filteredLedger.filter),
+    revealRecord: ({ currency, date }) => {
+      dispatch(currencySelected(currency));
+      replaceSelection({ taxYear: getTaxYear(date, getTaxYearStart(profile)) });
+    },
+  });
+
+  return {
+    ...filteredLedger,
+    selection,
     updateSelection,
-    query,
+    query: selection.query ?? null,
     setQuery,
-    clearFilters,
+    clearFilters: () => replaceSelection({ taxYear: 'all' }),
   };
 }
 

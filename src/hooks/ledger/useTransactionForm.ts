@@ -9,12 +9,12 @@ import {
   type TransactionFormOutput,
   type TransactionFormValues,
 } from '@/domain/ledger/transactionForm';
-import { isHeld } from '@/domain/portfolio/figures';
 import { buildWrite } from '@/domain/records/writes';
 import { useEditorForm, type EditorForm } from '@/hooks/forms/useEditorForm';
 import { useEnqueueFiles } from '@/hooks/media/useUploads';
+import { useDefaultPropertyId } from '@/hooks/properties/useProperties';
 import { useActiveCurrency } from '@/hooks/records/useActiveCurrency';
-import { useRecord, useRecords, useRecordsById } from '@/hooks/records/useRecords';
+import { useRecord, useRecordsById } from '@/hooks/records/useRecords';
 import { useDeleteRecord, useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -35,7 +35,7 @@ export function useTransactionForm(
   const today = useToday();
   const currency = useActiveCurrency();
   const propertiesById = useRecordsById('properties');
-  const heldProperties = useRecords('properties').filter(isHeld);
+  const defaultPropertyId = useDefaultPropertyId();
   const storedTransaction = useRecord('transactions', initialFields.id);
   const enqueueFiles = useEnqueueFiles();
   const saveWrites = useSaveWrites();
@@ -44,7 +44,7 @@ export function useTransactionForm(
   const [draft] = useState<Draft<'transactions'>>(() => ({
     ...createTransactionDraft(generateId(), today, currency),
     category: getDefaultCategory(initialFields.kind ?? 'expense'),
-    propertyId: heldProperties.length === 1 ? heldProperties[0].id : null,
+    propertyId: defaultPropertyId ?? null,
     ...initialFields,
   }));
 
@@ -59,6 +59,7 @@ export function useTransactionForm(
       );
       return saveWrites([buildWrite('save', 'transactions', transaction)], {
         message: fields.kind === 'income' ? 'Income saved' : 'Expense saved',
+        recordId: draft.id,
       });
     },
   });

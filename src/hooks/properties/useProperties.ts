@@ -19,6 +19,12 @@ export function useHeldProperties(currency: Currency): Property[] {
   return useMemo(() => listHeldProperties(properties, currency), [currency, properties]);
 }
 
+/** Returns the id of the only unsold property, which a new record's form preselects. */
+export function useDefaultPropertyId(): string | undefined {
+  const heldProperties = useRecords('properties').filter(isHeld);
+  return heldProperties.length === 1 ? heldProperties[0].id : undefined;
+}
+
 /** Returns a property's valuations, newest first. */
 export function useValuations(propertyId: string): ValueHistory[] {
   const valuations = useRecords('valueHistories');

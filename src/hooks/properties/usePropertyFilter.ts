@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { createSearchMatcher } from '@/domain/text';
 import { useOwners } from '@/hooks/owners/useOwners';
+import { useSwitchToOwnerCurrency } from '@/hooks/owners/useSwitchToOwnerCurrency';
+import { useHiddenRecordToast } from '@/hooks/records/useHiddenRecordToast';
 import { useRecordsById } from '@/hooks/records/useRecords';
 import { useProperties } from './useProperties';
 
@@ -10,7 +12,8 @@ export function usePropertyFilter() {
   const owners = useOwners().filter(({ id }) =>
     allProperties.some(({ ownerId }) => ownerId === id),
   );
-  const [selectedOwnerId, selectOwner] = useState<string>();
+  const switchToOwnerCurrency = useSwitchToOwnerCurrency();
+  const [selectedOwnerId, setSelectedOwnerId] = useState<string>();
   // null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const ownerId = owners.find(({ id }) => id === selectedOwnerId)?.id;
@@ -24,6 +27,21 @@ export function usePropertyFilter() {
     );
   }, [allProperties, ownerId, ownersById, query]);
 
+  function selectOwner(id: string | undefined): void {
+    switchToOwnerCurrency(id);
+    setSelectedOwnerId(id);
+  }
+
+  function clearFilters(): void {
+    setSelectedOwnerId(undefined);
+    setQuery(null);
+  }
+
+  useHiddenRecordToast('properties', {
+    isListed: (property) => properties.some(({ id }) => id === property.id),
+    revealRecord: clearFilters,
+  });
+
   return {
     properties,
     hasProperties: allProperties.length > 0,
@@ -32,5 +50,6 @@ export function usePropertyFilter() {
     selectOwner,
     query,
     setQuery,
+    clearFilters,
   };
 }

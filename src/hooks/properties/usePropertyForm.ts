@@ -49,7 +49,7 @@ export function usePropertyForm(initialFields?: Partial<Draft<'properties'>>): P
     onSave: (fields) =>
       saveWrites(
         buildPropertyWrites(applyPropertyForm(draft, fields, today), storedProperty, today),
-        { message: `${fields.name} saved` },
+        { message: `${fields.name} saved`, recordId: draft.id },
       ),
   });
 

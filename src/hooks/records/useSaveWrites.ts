@@ -1,10 +1,12 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 import { buildWrite, type Write } from '@/domain/records/writes';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useRequireWriteAccess } from '@/hooks/subscription/useWriteAccess';
 import { useShowToast } from '@/hooks/useToast';
 import type { CollectionName, Draft } from '@/lib/api/types';
+import { savedRecordChanged } from '@/store/viewSlice';
 
 export const STORAGE_FAILURE_MESSAGE =
   'Couldn’t save on this phone. Free up some space and try again.';
@@ -12,6 +14,8 @@ export const STORAGE_FAILURE_MESSAGE =
 interface Confirmation {
   message: string;
   undoWrites?: Write[];
+  /** The id of a form's record, for useHiddenRecordToast. */
+  recordId?: string;
 }
 
 type SaveWrites = (writes: Write[], confirmation?: Confirmation) => Promise<boolean>;
@@ -41,6 +45,7 @@ export function useQueueWrites(): (writes: Write[]) => Promise<boolean> {
  * failure or the paywall.
  */
 export function useSaveWrites(): SaveWrites {
+  const dispatch = useDispatch();
   const queueWrites = useQueueWrites();
   const requireWriteAccess = useRequireWriteAccess();
   const showToast = useShowToast();
@@ -52,12 +57,16 @@ export function useSaveWrites(): SaveWrites {
 
       const isSaved = await queueIfAllowed(writes);
       if (isSaved && confirmation) {
-        const { message, undoWrites } = confirmation;
-        showToast({ message, onUndo: undoWrites && (() => queueIfAllowed(undoWrites)) });
+        const { message, undoWrites, recordId = null } = confirmation;
+        showToast({
+          message,
+          action: undoWrites && { label: 'Undo', onPress: () => queueIfAllowed(undoWrites) },
+        });
+        dispatch(savedRecordChanged(recordId));
       }
       return isSaved;
     },
-    [queueWrites, requireWriteAccess, showToast],
+    [dispatch, queueWrites, requireWriteAccess, showToast],
   );
 }
 

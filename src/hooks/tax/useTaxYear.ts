@@ -1,17 +1,19 @@
-import { useState } from 'react';
 import { getTaxYear, getTaxYearRange, getTaxYearStart } from '@/domain/dates/taxYear';
-import { hasEntries } from '@/domain/tax/ownerSummary';
+import { isReportable } from '@/domain/tax/ownerSummary';
 import { useProfile } from '@/hooks/account/useProfile';
+import type { LedgerSelection } from '@/hooks/ledger/useLedger';
 import { useTaxYears } from '@/hooks/ledger/useTaxYears';
-import { useIsLoaded } from '@/hooks/records/useRecords';
+import { useIsLoaded, useRecords } from '@/hooks/records/useRecords';
+import type { Filters } from '@/hooks/useFilters';
 import { useToday } from '@/hooks/useToday';
 import { useTaxSummaries } from './useTaxSummaries';
 
-export function useTaxYear() {
+export function useTaxYear({ selection, updateSelection }: Filters<LedgerSelection>) {
   const profile = useProfile();
   const today = useToday();
   const isLoaded = useIsLoaded('transactions');
-  const [selectedYear, selectTaxYear] = useState<number>();
+  const properties = useRecords('properties');
+  const selectedYear = selection.taxYear === 'all' ? undefined : selection.taxYear;
 
   const start = getTaxYearStart(profile);
   const taxYear = selectedYear ?? getTaxYear(today, start);
@@ -23,14 +25,12 @@ export function useTaxYear() {
 
   return {
     isLoaded,
-    summaries: isLoaded
-      ? summaries.filter((summary) => !summary.owner.archived || hasEntries(summary))
-      : [],
+    summaries: isLoaded ? summaries.filter((summary) => isReportable(summary, properties)) : [],
     hasOwners: isLoaded && summaries.length > 0,
     range: getTaxYearRange(taxYear, start),
     taxYear,
     taxYears,
-    selectTaxYear,
+    selectTaxYear: (year: number) => updateSelection({ taxYear: year }),
   };
 }
 

@@ -4,6 +4,7 @@ import { toRecordOptions, type Option } from '@/domain/forms/fields';
 import { sortByOrder } from '@/domain/records/ordering';
 import { createSearchMatcher, joinDetails } from '@/domain/text';
 import { UNFILED_LABEL } from '@/domain/vault/documents';
+import { useHiddenRecordToast } from '@/hooks/records/useHiddenRecordToast';
 import { useRecords, useRecordsById } from '@/hooks/records/useRecords';
 import type { VaultDocument, VaultTab } from '@/lib/api/types';
 
@@ -56,6 +57,15 @@ export function useVault(propertyId?: string) {
       );
     });
   }, [allDocuments, propertiesById, query, tabId, tabsById]);
+
+  useHiddenRecordToast('documents', {
+    // No filter of one property's list can reveal a document that moved to another property.
+    isListed: (document) => documents.includes(document) || !allDocuments.includes(document),
+    revealRecord: () => {
+      selectTab(undefined);
+      setQuery('');
+    },
+  });
 
   return {
     documents,

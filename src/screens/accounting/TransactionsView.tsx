@@ -1,10 +1,11 @@
 import { AccountingFrame } from '@/components/ledger/AccountingFrame';
 import { LedgerActions } from '@/components/ledger/LedgerActions';
 import { LedgerList } from '@/components/ledger/LedgerList';
-import { useLedger } from '@/hooks/ledger/useLedger';
+import { useLedger, type LedgerSelection } from '@/hooks/ledger/useLedger';
+import type { Filters } from '@/hooks/useFilters';
 
-export function TransactionsView() {
-  const ledgerState = useLedger();
+export function TransactionsView({ filters }: { filters: Filters<LedgerSelection> }) {
+  const ledgerState = useLedger(filters);
   return (
     <AccountingFrame view="transactions" actions={<LedgerActions {...ledgerState} />}>
       <LedgerList {...ledgerState} />

@@ -6,13 +6,14 @@ import { AccountingFrame } from '@/components/ledger/AccountingFrame';
 import { FirstLoad } from '@/components/sync/FirstLoad';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { toRecordOptions } from '@/domain/forms/fields';
-import { useBookingProperty } from '@/hooks/bookings/useBookings';
+import { useBookingProperty, type BookingSelection } from '@/hooks/bookings/useBookings';
 import { useAppSelector, useIsLoaded } from '@/hooks/records/useRecords';
+import type { Filters } from '@/hooks/useFilters';
 import { selectBookingsToReview } from '@/store/bookingSelectors';
 
-export function BookingsView() {
+export function BookingsView({ filters }: { filters: Filters<BookingSelection> }) {
   const isLoaded = useIsLoaded('bookings');
-  const { property, properties, selectProperty } = useBookingProperty();
+  const { property, properties } = useBookingProperty(filters.selection.propertyId);
   const bookingsToReview = useAppSelector(selectBookingsToReview);
 
   return (
@@ -23,13 +24,14 @@ export function BookingsView() {
       {isLoaded && property ? (
         <BookingList
           property={property}
+          filters={filters}
           bookingsToReview={bookingsToReview}
           propertyFilter={
             <FilterChip
               label="Property"
               options={toRecordOptions(properties)}
               value={property.id}
-              onChange={selectProperty}
+              onChange={(propertyId) => filters.updateSelection({ propertyId })}
             />
           }
         />

@@ -26,10 +26,13 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
   const form = useEditorForm({
     schema: contactFormSchema,
     defaultValues: { name, role, phone, email, propertyId: propertyId ?? '' },
-    onSave: (fields) =>
-      saveWrites([buildWrite('save', 'contacts', { id: id ?? generateId(), ...fields })], {
+    onSave: (fields) => {
+      const contact = { id: id ?? generateId(), ...fields };
+      return saveWrites([buildWrite('save', 'contacts', contact)], {
         message: 'Contact saved',
-      }),
+        recordId: contact.id,
+      });
+    },
   });
   const { control } = form;
 

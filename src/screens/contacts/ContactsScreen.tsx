@@ -38,7 +38,8 @@ function ContactsEmptyState({ hasContacts, onAdd }: { hasContacts: boolean; onAd
 }
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
-  const { contacts, hasContacts, roleOptions, roleKey, selectRole, setQuery } = useContactFilter();
+  const { contacts, hasContacts, roleOptions, roleKey, selectRole, query, setQuery } =
+    useContactFilter();
   const openForm = (): void => navigation.navigate('ContactForm');
 
   return (
@@ -47,7 +48,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         header={
           hasContacts && (
             <>
-              <SearchField label="Search contacts" onSearch={setQuery} />
+              <SearchField label="Search contacts" query={query} onSearch={setQuery} />
               {roleOptions.length > 0 && (
                 <ChipRow>
                   <ChoiceChips

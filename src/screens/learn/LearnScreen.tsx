@@ -36,7 +36,11 @@ export function LearnScreen() {
         header={
           articles && (
             <>
-              <SearchField label="Search guides and briefs" onSearch={setSearchText} />
+              <SearchField
+                label="Search guides and briefs"
+                query={searchText}
+                onSearch={setSearchText}
+              />
               {!isSearching && latestBrief && <BriefCard brief={latestBrief} hasArtwork />}
               {!isSearching && (
                 <SegmentedControl

@@ -21,7 +21,7 @@ const VIEW_OPTIONS = toOptions({ list: 'List', compare: 'Compare' });
 export function PropertiesScreen() {
   const { navigate } = useNavigation();
   const isLoaded = useIsLoaded('properties');
-  const { properties, hasProperties, owners, ownerId, selectOwner, query, setQuery } =
+  const { properties, hasProperties, owners, ownerId, selectOwner, query, setQuery, clearFilters } =
     usePropertyFilter();
   const [view, setView] = useState(VIEW_OPTIONS[0].value);
   const addButton = <AddButton label="Add property" onPress={() => navigate('PropertyForm')} />;
@@ -52,6 +52,7 @@ export function PropertiesScreen() {
         {query !== null && (
           <SearchField
             label="Search properties"
+            query={query}
             onSearch={setQuery}
             onClose={() => setQuery(null)}
           />
@@ -69,7 +70,7 @@ export function PropertiesScreen() {
       {view === 'compare' && properties.length > 0 ? (
         <PropertyComparison properties={properties} />
       ) : (
-        <PropertyList properties={properties} onClearSearch={() => setQuery(null)} />
+        <PropertyList properties={properties} onClearFilters={clearFilters} />
       )}
     </TabScreen>
   );

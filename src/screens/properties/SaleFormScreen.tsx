@@ -22,7 +22,7 @@ function SaleForm({ property }: { property: Property }) {
       isNew={isHeld(property)}
     >
       <Text color="muted">
-        A sold property leaves your totals and stops its automatic entries, bills and calendars. Its
+        A sold property leaves your totals and stops its monthly posting, bills and calendars. Its
         history stays in your reports.
       </Text>
       <FieldRow>

@@ -11,11 +11,13 @@ import { TaxReportButton } from '@/components/tax/TaxReportButton';
 import { TaxYearCard } from '@/components/tax/TaxYearCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { LedgerSelection } from '@/hooks/ledger/useLedger';
 import { useTaxYear } from '@/hooks/tax/useTaxYear';
+import type { Filters } from '@/hooks/useFilters';
 
-export function TaxYearView() {
+export function TaxYearView({ filters }: { filters: Filters<LedgerSelection> }) {
   const { navigate } = useNavigation();
-  const state = useTaxYear();
+  const state = useTaxYear(filters);
   const { isLoaded, hasOwners, summaries, range, taxYear } = state;
 
   return (

@@ -26,6 +26,7 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>) {
     onSave: (fields) =>
       saveWrites([buildWrite('save', 'documents', { ...document, ...fields })], {
         message: 'Document saved',
+        recordId: document.id,
       }),
   });
 

@@ -58,6 +58,7 @@ export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
               <View className="flex-1">
                 <SearchField
                   label={`Search ${property?.name ?? 'documents'}`}
+                  query={query}
                   onSearch={setQuery}
                 />
               </View>

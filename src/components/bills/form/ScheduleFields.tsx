@@ -33,7 +33,7 @@ export function ScheduleFields({ form: { control }, deleteBill }: BillEditor) {
             control={control}
             name="includedInMonthlyCosts"
             label="Part of the monthly costs"
-            hint="A payment reduces the property’s automatic costs entry, so it counts once."
+            hint="A payment reduces the property’s automatic running costs, so it counts once."
           />
         )}
         {deleteBill && (
