@@ -21,5 +21,12 @@ export const browserSharing: Sharing = {
   shareFile: async (uri, { name }) => downloadBlob(await fetchBlob(uri), name),
   shareDownload: async (url, headers, { name }) =>
     downloadBlob(await fetchBlob(url, headers), name),
+  async streamToFile(writeContent, { name, mimeType }) {
+    const chunks: BlobPart[] = [];
+    return {
+      result: await writeContent((chunk) => chunks.push(chunk as BlobPart)),
+      shareFile: async () => downloadBlob(new Blob(chunks, { type: mimeType }), name),
+    };
+  },
   removeFiles: () => undefined,
 };

@@ -16,18 +16,27 @@ export async function catchSharedFile(
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
-/** Runs action, prints the report that it shares with Chromium, and reads each page with pdftotext. */
+/** Prints the HTML that stands in for a PDF with Chromium, and reads it with pdftotext. */
+export async function printReport(
+  page: Page,
+  html: string,
+): Promise<{ content: Buffer; text: string }> {
+  const reportPage = await page.context().newPage();
+  await reportPage.setContent(html);
+  const content = await reportPage.pdf({ preferCSSPageSize: true });
+  await reportPage.close();
+
+  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: content }).toString();
+  return { content, text };
+}
+
+/** Runs action and prints the report that it shares. */
 export async function catchSharedPdf(
   page: Page,
   action: () => Promise<unknown>,
 ): Promise<SharedFile & { text: string; pageTexts: string[] }> {
   const report = await catchSharedFile(page, action);
-  const reportPage = await page.context().newPage();
-  await reportPage.setContent(report.content.toString());
-  const content = await reportPage.pdf({ preferCSSPageSize: true });
-  await reportPage.close();
-
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: content }).toString();
+  const { content, text } = await printReport(page, report.content.toString());
   return {
     name: report.name.replace(/\.html$/, ''),
     content,

@@ -49,6 +49,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TaxYearFormScreen } from '@/screens/settings/TaxYearFormScreen';
 import { NotSavedScreen } from '@/screens/sync/NotSavedScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { AccountantPackScreen } from '@/screens/tax/AccountantPackScreen';
 import { BondInterestFormScreen } from '@/screens/tax/BondInterestFormScreen';
 import { OwnerTaxScreen } from '@/screens/tax/OwnerTaxScreen';
 import { DocumentFormScreen } from '@/screens/vault/DocumentFormScreen';
@@ -109,6 +110,7 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
       >
+        <Stack.Screen name="AccountantPack" component={AccountantPackScreen} />
         <Stack.Screen name="Advisor" component={AdvisorScreen} />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="BondCalculator" component={BondCalculatorScreen} />

@@ -20,6 +20,7 @@ export type TabParams = {
 };
 
 export type RootParams = {
+  AccountantPack: { ownerId: string; taxYear: number };
   Advisor: undefined;
   Article: { article: Article };
   BillForm: FormParams<'recurringBills'>;

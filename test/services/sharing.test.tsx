@@ -28,3 +28,21 @@ it('removes its temporary files', async () => {
   deviceSharing.removeFiles();
   expect(getSharedFile().exists).toBe(false);
 });
+
+it('shares streamed chunks as one file', async () => {
+  const { shareFile } = await deviceSharing.streamToFile(async (writeChunk) => {
+    writeChunk(new Uint8Array([1, 2]));
+    writeChunk(new Uint8Array([3]));
+  }, CSV_FILE);
+  await shareFile();
+  expect([...(await getSharedFile().bytes())]).toEqual([1, 2, 3]);
+});
+
+it('deletes the partial file if streaming fails', async () => {
+  const streaming = deviceSharing.streamToFile(async (writeChunk) => {
+    writeChunk(new Uint8Array([1]));
+    throw new Error('No space left on device');
+  }, CSV_FILE);
+  await expect(streaming).rejects.toThrow('No space');
+  expect(new File(Paths.cache, 'shared', CSV_FILE.name).exists).toBe(false);
+});

@@ -17,6 +17,7 @@ export function createSharingMock() {
     shareContent: jest.fn(),
     shareFile: jest.fn(),
     shareDownload: jest.fn(),
+    streamToFile: jest.fn(),
     removeFiles: jest.fn(),
   };
 }

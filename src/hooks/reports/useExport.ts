@@ -15,9 +15,14 @@ export function useExport() {
   const { printing, sharing } = useServices();
   const { isRunning, runAction } = useAsyncAction(() => FAILURE_MESSAGE);
 
-  const exportPdf = (title: string, createReport: () => Report | Promise<Report>): Promise<void> =>
+  const runExport = (exportFile: () => Promise<void>): Promise<void> =>
     runAction(async () => {
       await waitForRender();
+      await exportFile();
+    });
+
+  const exportPdf = (title: string, createReport: () => Report | Promise<Report>): Promise<void> =>
+    runExport(async () => {
       const uri = await printing.createPdf(await createReport());
       await sharing.shareFile(uri, {
         name: buildFileName(title, 'pdf'),
@@ -26,13 +31,12 @@ export function useExport() {
     });
 
   const exportCsv = (title: string, createCsv: () => string): Promise<void> =>
-    runAction(async () => {
-      await waitForRender();
-      await sharing.shareContent(createCsv(), {
+    runExport(() =>
+      sharing.shareContent(createCsv(), {
         name: buildFileName(title, 'csv'),
         mimeType: 'text/csv',
-      });
-    });
+      }),
+    );
 
-  return { isExporting: isRunning, exportPdf, exportCsv };
+  return { isExporting: isRunning, exportPdf, exportCsv, runExport };
 }

@@ -1,4 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountantPackRow } from '@/components/accountantPack/AccountantPackRow';
 import { RecordGate } from '@/components/layout/RecordGate';
 import { Screen } from '@/components/layout/Screen';
 import { BreakdownList } from '@/components/tax/BreakdownList';
@@ -28,6 +29,7 @@ function OwnerTax({ owner, taxYear }: { owner: Owner; taxYear: number }) {
         header={
           <>
             <OwnerTaxCard summary={summary} showsRange />
+            <AccountantPackRow ownerId={owner.id} taxYear={taxYear} />
             <MissingInterestCard scope={summary} />
           </>
         }
