@@ -87,8 +87,8 @@ def is_sorted(dates: list[date]) -> bool:
     return sorted(dates) in (dates, dates[::-1])
 
 
-def list_possible_orders(texts: list[str]) -> list[DateOrder]:
-    """Returns the orders that read every text, or the only one of them that gives sorted dates."""
+def list_possible_orders(texts: list[str], is_chronological: bool) -> list[DateOrder]:
+    """Returns the orders that read every text. is_chronological prefers one that sorts them."""
     dates_by_order: dict[DateOrder, list[date]] = {}
     for order in DATE_ORDERS:
         dates = [value for text in texts if (value := parse_date(text, order))]
@@ -99,14 +99,14 @@ def list_possible_orders(texts: list[str]) -> list[DateOrder]:
     if "year_first" in spans and min(spans, key=lambda order: spans[order]) != "year_first":
         del dates_by_order["year_first"]
     sorted_orders = [order for order, dates in dates_by_order.items() if is_sorted(dates)]
-    return sorted_orders if len(sorted_orders) == 1 else list(dates_by_order)
+    return sorted_orders if is_chronological and len(sorted_orders) == 1 else list(dates_by_order)
 
 
 def list_readings(text: str, orders: Iterable[DateOrder]) -> dict[str, str]:
     return {order: str(value) for order in orders if (value := parse_date(text, order))}
 
 
-def detect_date_order(texts: Iterable[str]) -> DateOrder | None:
+def detect_date_order(texts: Iterable[str], is_chronological: bool = False) -> DateOrder | None:
     """Returns None if no text depends on the order. Raises AmbiguousFileError if several fit."""
     dependent_texts = [
         text
@@ -115,7 +115,7 @@ def detect_date_order(texts: Iterable[str]) -> DateOrder | None:
     ]
     if not dependent_texts:
         return None
-    orders = list_possible_orders(dependent_texts) or ["day_first", "month_first"]
+    orders = list_possible_orders(dependent_texts, is_chronological) or ["day_first", "month_first"]
     for text in dependent_texts:
         readings = list_readings(text, orders)
         if len(set(readings.values())) > 1:

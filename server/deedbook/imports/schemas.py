@@ -12,6 +12,7 @@ MAX_IMPORT_BYTES = 10 * 1024 * 1024
 MAX_UNPACKED_BYTES = 40 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 100
+MAX_DESCRIPTION_COLUMN_COUNT = 5
 # An import batch lists each booking and property that it wrote.
 MAX_LISTED_RECORD_COUNT = 2000
 
@@ -43,7 +44,7 @@ class StatementColumns(ApiModel):
     """The zero-based index of each column that the file has."""
 
     date: ColumnIndex | None = None
-    description: list[ColumnIndex] = Field([], max_length=5)
+    description: list[ColumnIndex] = Field([], max_length=MAX_DESCRIPTION_COLUMN_COUNT)
     amount: ColumnIndex | None = Field(None, description="Takes precedence over debit and credit.")
     debit: ColumnIndex | None = None
     credit: ColumnIndex | None = None
@@ -71,7 +72,7 @@ class ImportMapping(ApiModel):
 class ImportQuestion(ApiModel):
     """An ambiguity that the next request's mapping must settle."""
 
-    cause: Literal["columns", "date_order", "decimal_mark", "gross_mismatch"]
+    cause: Literal["columns", "date_order", "decimal_mark", "gross_mismatch", "signs"]
     message: str
     value: str = Field("", description="The ambiguous cell; for gross_mismatch, the payout.")
     candidates: dict[str, str] = Field({}, description="The reading that each answer gives.")

@@ -50,11 +50,15 @@ class Table:
         ]
 
     def detect_formats(
-        self, date_indexes: Sequence[int | None], amount_indexes: Sequence[int | None]
+        self,
+        date_indexes: Sequence[int | None],
+        amount_indexes: Sequence[int | None],
+        is_chronological: bool = False,
     ) -> None:
         """Chooses each format once for the file, unless the request has set it."""
         if self.mapping.date_order is None:
-            self.mapping.date_order = detect_date_order(self.iterate_cells(*date_indexes))
+            date_texts = self.iterate_cells(*date_indexes)
+            self.mapping.date_order = detect_date_order(date_texts, is_chronological)
         if self.mapping.decimal_mark is None:
             self.mapping.decimal_mark = detect_decimal_mark(self.iterate_cells(*amount_indexes))
 

@@ -40,7 +40,7 @@ LAYOUTS = {
         "2026-11-16,+1854.50,PAINT,-45.50",
     ],
     "unknown column names": [
-        "Buchungstag;Verwendungszweck;Umsatz",
+        "Fecha;Concepto;Importe",
         "02.11.2026;RENT;900,00",
         "16.11.2026;PAINT;-45,50",
     ],
@@ -76,6 +76,29 @@ def test_interest_earned_and_a_card_repayment_do_not_invert_a_current_account():
     )
 
     assert list_amounts(preview) == ["4.10", "-900.00"]
+
+
+def test_unnamed_column_that_raises_the_balance_gives_a_question():
+    preview = preview_csv(
+        "2026-11-02,A,10.00,,110.00", "2026-11-03,B,20.00,,130.00", "2026-11-04,C,,5.00,125.00"
+    )
+
+    assert preview.question.candidates == {"false": "-10.00", "true": "10.00"}
+
+
+def test_negative_unnamed_column_is_money_out():
+    preview = preview_csv("2026-11-02,RENT,900.00,", "2026-11-16,PAINT,,-45.50")
+
+    assert list_amounts(preview) == ["900.00", "-45.50"]
+
+
+@pytest.mark.parametrize(("column_name", "expected"), [("Balance", "day_first"), ("Tax", None)])
+def test_sorted_dates_decide_the_date_order_only_beside_a_running_balance(column_name, expected):
+    preview = preview_csv(
+        f"Date,Amount,{column_name}", "01/10/2026,5,5", "05/10/2026,5,10", "01/11/2026,5,15"
+    )
+
+    assert preview.mapping.date_order == expected
 
 
 def test_requested_inversion_flips_every_sign():

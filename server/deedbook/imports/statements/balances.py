@@ -35,3 +35,7 @@ def calculate_balance_changes(amounts: Amounts, balances: Amounts) -> Amounts:
         return sum(counts), counts.same_sign
 
     return max(oldest_first, newest_first, key=score_changes)
+
+
+def count_reconciled(amounts: Amounts, balances: Amounts) -> int:
+    return sum(count_matches(amounts, calculate_balance_changes(amounts, balances)))

@@ -6,8 +6,8 @@ from itertools import pairwise, permutations
 
 from deedbook.imports.amounts import is_amount, parse_amount
 from deedbook.imports.dates import is_date
-from deedbook.imports.schemas import StatementColumns
-from deedbook.imports.statements.balances import calculate_balance_changes, count_matches
+from deedbook.imports.schemas import MAX_DESCRIPTION_COLUMN_COUNT, StatementColumns
+from deedbook.imports.statements.balances import count_reconciled
 from deedbook.imports.statements.named_columns import BALANCE
 from deedbook.imports.table import Table
 
@@ -27,6 +27,10 @@ def is_money(column: Column) -> bool:
     return any(re.search(r"\D", cell) for cell in column)
 
 
+def is_negative(cell: str) -> bool:
+    return (parse_amount(cell) or 0) < 0
+
+
 def is_text(cell: str) -> bool:
     return any(map(str.isalpha, cell)) and not is_amount(cell) and not is_date(cell)
 
@@ -38,25 +42,23 @@ def are_exclusive(left: Column, right: Column) -> bool:
     )
 
 
-def count_reconciled(amount_column: Column, balance_column: Column) -> int:
-    amounts = [parse_amount(cell) for cell in amount_column]
-    balances = [parse_amount(cell) for cell in balance_column]
-    return sum(count_matches(amounts, calculate_balance_changes(amounts, balances)))
-
-
 def infer_money_columns(columns: Sequence[Column], indexes: list[int]) -> StatementColumns:
     """indexes are those of the numeric columns."""
     money_indexes = [index for index in indexes if is_money(columns[index])][:MAX_CANDIDATE_COUNT]
-    for debit, credit in pairwise(indexes):
-        if credit == debit + 1 and are_exclusive(columns[debit], columns[credit]):
-            balance = next((index for index in money_indexes if index > credit), None)
+    for left, right in pairwise(indexes):
+        if right == left + 1 and are_exclusive(columns[left], columns[right]):
+            balance = next((index for index in money_indexes if index > right), None)
+            debit, credit = (
+                (right, left) if is_mostly(columns[right], is_negative) else (left, right)
+            )
             return StatementColumns(debit=debit, credit=credit, balance=balance)
 
     candidates = money_indexes or indexes[:MAX_CANDIDATE_COUNT]
     if len(candidates) == 1:
         return StatementColumns(amount=candidates[0])
+    values = {index: [parse_amount(cell) for cell in columns[index]] for index in candidates}
     scores = {
-        (amount, balance): count_reconciled(columns[amount], columns[balance])
+        (amount, balance): count_reconciled(values[amount], values[balance])
         for amount, balance in permutations(candidates, 2)
     }
     if not any(scores.values()):
@@ -86,5 +88,5 @@ def infer_columns(table: Table) -> StatementColumns:
     result = infer_money_columns(columns, numeric_indexes)
     result.date = next(iter(date_indexes), None)
     result.balance = next(iter(balance_indexes), result.balance)
-    result.description = (varying_indexes or text_indexes)[:MAX_CANDIDATE_COUNT]
+    result.description = (varying_indexes or text_indexes)[:MAX_DESCRIPTION_COLUMN_COUNT]
     return result

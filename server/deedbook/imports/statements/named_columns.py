@@ -1,41 +1,47 @@
 """Finds a statement's columns from their names."""
 
+from deedbook.imports.amounts import CURRENCY_CODES
 from deedbook.imports.headers import Header
-from deedbook.imports.schemas import StatementColumns
+from deedbook.imports.schemas import MAX_DESCRIPTION_COLUMN_COUNT, StatementColumns
 
 DATE = [
     "(post|posted|posting|booking|completed|cleared|clearing|processed|process)date",
-    "date(posted|processed|completed)|posted",
+    "date(posted|processed|completed).*|posted|buchung(stag|sdatum)?",
     "date|datum",
     "(transaction|trans|txn|tran)date|transaksiedatum",
     "(?!up).*date|date.*",
 ]
 AMOUNT = [
-    "amount|bedrag|betrag|montant",
+    "amount|bedrag|(betrag|umsatz)(in)?|montant",
     "(transaction|trans|txn|billing)amount|amountin(account|card)currency",
 ]
+CURRENCY_AMOUNT = ["|".join(CURRENCY_CODES).lower()]
 # Used only if the file has neither an amount column nor debit and credit columns.
-OTHER_AMOUNT = ["value", "gross(amount)?", "net(amount)?", "total(amount)?", "cad|usd|zar|gbp|eur"]
+OTHER_AMOUNT = ["value", "gross(amount)?", "net(amount)?", "total(amount)?", *CURRENCY_AMOUNT]
 DEBIT = [
-    "(debit|withdrawal|debiet|débit)s?(amount|amt|dr)?|amount(debit|debited|out)|dr",
+    "(debit|withdrawal|debiet|débit)s?(amount|amt|dr)?|amount(debit|debited|out)|dr|soll",
     "(money|paid|funds|cash|payments?)out|out|outflow|outgoings?|spent",
     "expenses?|expenditure|charges?",
 ]
 CREDIT = [
-    "(credit|deposit|krediet|crédit|lodgement)s?(amount|amt|cr)?|amount(credit|credited|in)|cr",
+    "(credit|deposit|krediet|crédit|lodgement)s?(amount|amt|cr)?|amount(credit|credited|in)|cr|haben",
     "(money|paid|funds|cash|payments?)in|in|inflow|incoming|received|receipts",
     "income",
 ]
 FEE = ["(bank|service|transaction)?fees?"]
 BALANCE = ["(running)?(balance|bal)|saldo|balans|solde", ".*balance.*"]
-PARTY = ["name|counterparty(name)?|payee(name)?|merchant(name)?|otherparty|opname|beneficiary"]
-REFERENCE = ["(payment)?reference"]
-NARRATIVE = [
-    r"(transaction)?description\d?|beskrywing",
-    "(transaction)?(details?|narrative|narration)|particulars|memo(description)?",
-    ".*description.*",
-    "notes?|comments?|item|transactions?",
+CURRENCY = ["(posted|account)?currency(code)?|ccy|w(ä|ae)hrung", "paymentcurrency"]
+PARTY = [
+    "name|(counterparty|payee|payer|merchant|partner)(name)?|otherparty|opname|beneficiary",
+    "naam.*|(?!iban|bic).*(auftraggeber|empf(ä|ae)nger|zahlungs(pflichtige|beteiligte)).*",
 ]
+NARRATIVE = [
+    r"(transaction|sub)?description\d?|beskrywing|omschrijving|.*verwendungszweck",
+    "(transaction)?(details?|narrative|narration)|buchungstext",
+    ".*description.*",
+    "item|transactions?",
+]
+REFERENCE = ["particulars|memo|(payment)?reference|notes?|comments?"]
 TRANSACTION_TYPE = ["(transaction|tran)?type"]
 
 
@@ -45,9 +51,14 @@ def list_text_columns(header: Header) -> list[int]:
 
 
 def list_description_columns(header: Header) -> list[int]:
-    if party_indexes := header.list_columns(PARTY):
-        return party_indexes[:1] + header.list_columns(REFERENCE)[:1]
-    return header.list_columns(NARRATIVE[:1])[:3] or list_text_columns(header)[:1]
+    """Returns the party, the preferred kind of narrative and the references."""
+    narratives = next(filter(None, (header.list_columns([name]) for name in NARRATIVE)), [])
+    # A payment in New Zealand has three references: particulars, code and reference.
+    code_pattern = ["code"] if "particulars" in header.names else []
+    indexes = (
+        header.list_columns(PARTY) + narratives + header.list_columns(REFERENCE + code_pattern)
+    )
+    return indexes[:MAX_DESCRIPTION_COLUMN_COUNT] or list_text_columns(header)[:1]
 
 
 def find_named_columns(header: Header) -> StatementColumns:
@@ -59,8 +70,8 @@ def find_named_columns(header: Header) -> StatementColumns:
         credit=header.find_column(CREDIT),
         fee=header.find_column(FEE),
         balance=header.find_column(BALANCE),
-        status=header.find_column(["(transaction)?(status|state)"]),
-        currency=header.find_column(["(posted|account)?currency(code)?|ccy"]),
+        status=header.find_column(["(transaction)?(status|state)", "info"]),
+        currency=header.find_column(CURRENCY),
         property_name=header.find_column(["property(name)?"]),
     )
     # "Payments" is money out beside "Receipts", and money in beside a card's "Charges".

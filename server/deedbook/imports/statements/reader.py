@@ -3,7 +3,7 @@ from dataclasses import replace
 
 from deedbook.imports.errors import AmbiguousFileError
 from deedbook.imports.schemas import ImportPreview, ImportQuestion, StatementColumns, StatementRow
-from deedbook.imports.statements.balances import calculate_balance_changes
+from deedbook.imports.statements.balances import calculate_balance_changes, count_reconciled
 from deedbook.imports.statements.entries import Entry, EntryReader
 from deedbook.imports.statements.layout import (
     detect_columns,
@@ -16,17 +16,26 @@ from deedbook.imports.statements.signs import (
     sign_unsigned_entries,
 )
 from deedbook.imports.table import Table
+from deedbook.schemas import ZERO_AMOUNT
 
 
 def add_balance_changes(table: Table, balance_index: int, entries: list[Entry]) -> None:
-    totals = {entry.line.number: entry.total for entry in entries}
-    changes = calculate_balance_changes(
-        [totals.get(line.number) for line in table.lines],
-        [table.parse_amount(line.get_cell(balance_index)) for line in table.lines],
-    )
-    changes_by_number = dict(zip((line.number for line in table.lines), changes, strict=True))
-    for entry in entries:
-        entry.balance_change = changes_by_number[entry.line.number]
+    """Also clears the fees if the balance ignores them: they are charged on another line."""
+    entries_by_number = {entry.line.number: entry for entry in entries}
+    line_entries = [entries_by_number.get(line.number) for line in table.lines]
+    balances = [table.parse_amount(line.get_cell(balance_index)) for line in table.lines]
+    amounts = [entry.row.amount if entry else None for entry in line_entries]
+    totals = [entry.total if entry else None for entry in line_entries]
+    if amounts != totals and count_reconciled(amounts, balances) > count_reconciled(
+        totals, balances
+    ):
+        totals = amounts
+        for entry in entries:
+            entry.fee = ZERO_AMOUNT
+    changes = calculate_balance_changes(totals, balances)
+    for line_entry, change in zip(line_entries, changes, strict=True):
+        if line_entry:
+            line_entry.balance_change = change
 
 
 def skip_notices(table: Table, entries: list[Entry]) -> list[Entry]:
@@ -81,7 +90,9 @@ def read_statement(table: Table, preview: ImportPreview) -> None:
 
     join_split_descriptions(table, columns)
     amount_indexes = [columns.amount, columns.debit, columns.credit, columns.fee, columns.balance]
-    table.detect_formats([columns.date], amount_indexes)
+    table.detect_formats(
+        [columns.date], amount_indexes, is_chronological=columns.balance is not None
+    )
     entries = read_entries(table, columns)
     if mapping.is_inverted is None:
         mapping.is_inverted = detect_inversion(table, columns, entries)
