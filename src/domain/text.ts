@@ -20,7 +20,7 @@ export function joinWithAnd(parts: readonly string[]): string {
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 
-function foldText(text: string): string {
+export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (/^[ -~]*$/.test(lowerCaseText)) return lowerCaseText;
   return lowerCaseText

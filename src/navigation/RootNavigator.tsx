@@ -24,6 +24,8 @@ import { ContactFormScreen } from '@/screens/contacts/ContactFormScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { GoalFormScreen } from '@/screens/goals/GoalFormScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { ImportFileScreen } from '@/screens/imports/ImportFileScreen';
+import { ImportsScreen } from '@/screens/imports/ImportsScreen';
 import { InspectionFormScreen } from '@/screens/inspections/InspectionFormScreen';
 import { InspectionItemFormScreen } from '@/screens/inspections/InspectionItemFormScreen';
 import { InspectionPhotoScreen } from '@/screens/inspections/InspectionPhotoScreen';
@@ -121,6 +123,7 @@ export function RootNavigator() {
         <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="Growth" component={GrowthScreen} />
+        <Stack.Screen name="Imports" component={ImportsScreen} />
         <Stack.Screen name="Inspection" component={InspectionScreen} />
         <Stack.Screen name="Inspections" component={InspectionsScreen} />
         <Stack.Screen name="Learn" component={LearnScreen} />
@@ -146,6 +149,7 @@ export function RootNavigator() {
         <Stack.Group screenOptions={FULL_SCREEN_FORM_OPTIONS}>
           <Stack.Screen name="BillForm" component={BillFormScreen} />
           <Stack.Screen name="BondInterestForm" component={BondInterestFormScreen} />
+          <Stack.Screen name="ImportFile" component={ImportFileScreen} />
           <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
         </Stack.Group>
 

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LocalFile } from '@/domain/media/files';
 import type { InterestMonth } from '@/domain/tax/bondInterest';
 import type { LedgerSelection } from '@/hooks/ledger/useLedger';
 import type { Article, CollectionName, Draft, Post, VaultTab } from '@/lib/api/types';
@@ -10,6 +11,8 @@ import type { FileDescription } from '@/lib/services/sharing';
 export type FormParams<Name extends CollectionName> = { draft?: Partial<Draft<Name>> } | undefined;
 
 export type AccountingView = 'transactions' | 'bills' | 'bookings' | 'taxYear';
+
+export type ImportTopic = 'statement' | 'payouts' | 'properties';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -40,6 +43,8 @@ export type RootParams = {
   GoalForm: FormParams<'goals'>;
   Goals: undefined;
   Growth: undefined;
+  ImportFile: { file: LocalFile };
+  Imports: { topic: ImportTopic } | undefined;
   Inspection: { inspectionId: string };
   InspectionForm: FormParams<'inspections'>;
   InspectionItemForm: { item: Draft<'inspectionItems'> };

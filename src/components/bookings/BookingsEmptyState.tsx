@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
+import { ImportButton } from '@/components/imports/ImportLinks';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRecords } from '@/hooks/records/useRecords';
@@ -22,8 +23,9 @@ export function BookingsEmptyState() {
             label="Link a calendar"
             onPress={() => navigate('CalendarLinkForm')}
           />
+          <ImportButton label="Import a payout file" topic="payouts" />
           <Button
-            variant="secondary"
+            variant="text"
             label="Add a booking by hand"
             onPress={() => navigate('BookingForm')}
           />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/Chip';
@@ -28,10 +29,17 @@ export function HistoryHeader({
   history: BookingHistory;
   property: Property;
 }) {
+  const { navigate } = useNavigation();
   const summary = summarizeBookings(history.bookings, history.range);
   return (
     <View className="pb-3">
-      <Section title="History">
+      <Section
+        title="History"
+        action={{
+          label: 'Import payouts',
+          onPress: () => navigate('Imports', { topic: 'payouts' }),
+        }}
+      >
         <ChipRow>
           <FilterChip
             label="Tax year"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { ImportButton } from '@/components/imports/ImportLinks';
 import { FirstLoad } from '@/components/sync/FirstLoad';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -34,6 +35,7 @@ export function LedgerEmptyState({ isLoaded, hasTransactions, clearFilters }: Le
         label="Add first transaction"
         onPress={() => navigate('TransactionForm')}
       />
+      <ImportButton label="Import a statement" topic="statement" />
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { ImportStatementNotice } from '@/components/imports/ImportLinks';
 import { ScreenList } from '@/components/layout/ScreenContent';
 import { ListCardSlice } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -53,6 +54,7 @@ export function LedgerList(state: LedgerState) {
             <>
               {!filter.propertyId && <CurrencySwitch />}
               <LedgerSummaryCard ledger={ledger} filter={filter} />
+              {state.query === null && <ImportStatementNotice />}
             </>
           )
         }

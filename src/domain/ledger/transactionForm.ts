@@ -94,7 +94,7 @@ export function toTransactionFormValues({
 /** A transaction of a property takes the property's currency, and its owner on that date. */
 export function assignProperty(
   transaction: TransactionDraft,
-  property: Property | undefined,
+  property: Draft<'properties'> | undefined,
 ): TransactionDraft {
   if (!property) return { ...transaction, propertyId: null };
   return {

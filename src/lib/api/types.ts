@@ -45,3 +45,13 @@ export type Currency = Profile['currency'];
 export type SubscriptionStatus = Profile['subscription'];
 export type Platform = Booking['platform'];
 export type TransactionKind = Transaction['kind'];
+
+export type ImportMapping = Schemas['ImportMapping'];
+export type ImportPreview = Schemas['ImportPreview'];
+export type ImportKind = ImportPreview['kind'];
+export type ImportQuestion = Schemas['ImportQuestion'];
+export type PayoutBooking = Schemas['PayoutBooking'];
+export type PropertyRow = Schemas['PropertyRow'];
+export type SkippedLine = Schemas['SkippedLine'];
+export type StatementColumns = Schemas['StatementColumns'];
+export type StatementRow = Schemas['StatementRow'];

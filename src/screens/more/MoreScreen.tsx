@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import { ContactsMenuRow } from '@/components/contacts/ContactsMenuRow';
+import { ImportMenuRow } from '@/components/imports/ImportLinks';
 import { InspectionsRow } from '@/components/inspections/InspectionsRow';
 import { TabScreen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenContent';
@@ -26,6 +27,7 @@ export function MoreScreen() {
             <InspectionsRow />
             <OwnersMenuRow />
             <ContactsMenuRow />
+            <ImportMenuRow />
           </ListCard>
         </MenuSection>
         <LearnAndShareSection />
