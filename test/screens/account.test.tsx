@@ -41,13 +41,28 @@ it('shows the offline notice on Sign-in', async () => {
   expect(screen.getByText(/Connect to the internet to sign in/)).toBeOnTheScreen();
 });
 
-it('returns to Sign-in when the refresh is refused', async () => {
-  const server = new MemoryServer();
-  const phone = new TestPhone(server);
-  server.expireAccessTokens();
-  server.isRefreshRevoked = true;
-  await renderApp(server, { phone });
-  expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
+describe('a refused refresh at launch', () => {
+  function renderWithRevokedTokens(server: MemoryServer) {
+    const phone = new TestPhone(server);
+    server.expireAccessTokens();
+    server.isRefreshRevoked = true;
+    return renderApp(server, { phone });
+  }
+
+  it('returns to Sign-in', async () => {
+    await renderWithRevokedTokens(new MemoryServer());
+    expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
+  });
+
+  it('stops syncing', async () => {
+    const server = new MemoryServer();
+    const phone = await renderWithRevokedTokens(server);
+    const requestCount = server.requests.length;
+
+    await runAction(() => phone.setOnline(true));
+
+    expect(server.requests).toHaveLength(requestCount);
+  });
 });
 
 it('recovers from a failed first download on Retry', async () => {

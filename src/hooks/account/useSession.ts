@@ -19,6 +19,8 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
       const account = openAccount(services, tokens, () => {
         setSession({ status: 'signedOut', isExpired: true });
         void services.tokenStorage.removeTokens();
+        // A refusal can precede the first signed-in render, and then no effect closes the account.
+        void account.close();
       });
       const signOut = async (): Promise<void> => {
         services.sharing.removeFiles();
