@@ -7,16 +7,20 @@ import {
 import { maskAccountNumber } from '@/domain/bills/labels';
 import { buildPayment } from '@/domain/bills/payment';
 import { listDueBills, listUnpaidOccurrences, sumBillsByCurrency } from '@/domain/bills/schedule';
-import { deriveId } from '@/domain/ids';
 import type { RecurringBill } from '@/lib/api/types';
 import { buildBill, buildProperty, TODAY } from '@test/support/builders';
 import { indexById } from '@test/support/reportContext';
 
 const property = buildProperty({ autoPostMonthly: true });
 
+function getPaymentId(billId: string, dueDate: string) {
+  const bill = buildBill(property, { id: billId, nextDue: dueDate });
+  return listUnpaidOccurrences(bill, new Set(), dueDate)[0].paymentId;
+}
+
 function getDueBill(fields: Partial<RecurringBill>, paidDates: string[] = [], parent = property) {
   const bill = buildBill(parent, fields);
-  const paymentIds = new Set(paidDates.map((date) => deriveId('bill', bill.id, date)));
+  const paymentIds = new Set(paidDates.map((date) => getPaymentId(bill.id, date)));
   return listDueBills([bill], indexById(parent), paymentIds, TODAY)[0];
 }
 
@@ -34,6 +38,17 @@ it('is due on the first occurrence without a payment', () => {
   expect(getDueBill({ nextDue: '2026-11-05' }, ['2026-11-05', '2027-01-05']).dueDate).toBe(
     '2026-12-05',
   );
+});
+
+// Stored payments would count as unpaid if this value changed.
+it('derives a fixed UUID from the bill and the due date', () => {
+  expect(getPaymentId('0b0e7a52-1111-4222-8333-000000000001', '2027-01-05')).toBe(
+    '11cbeca8-43c5-5920-a833-051f20270105',
+  );
+});
+
+it('gives two bills with one due date different payment ids', () => {
+  expect(getPaymentId('first', TODAY)).not.toBe(getPaymentId('second', TODAY));
 });
 
 it('is not overdue on its due date', () => {

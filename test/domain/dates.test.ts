@@ -1,4 +1,6 @@
-import { addMonths, listMonths } from '@/domain/dates/calendar';
+import fc from 'fast-check';
+import moment from 'moment';
+import { addDays, addMonths, listMonths } from '@/domain/dates/calendar';
 import { getTaxYear, getTaxYearRange, getTaxYearStart } from '@/domain/dates/taxYear';
 import { buildOwner, buildProfile } from '@test/support/builders';
 
@@ -30,4 +32,22 @@ it("prefers an owner's tax year to the profile's", () => {
 
 it('clamps the 31st to the end of February', () => {
   expect(addMonths('2027-01-31', 1)).toBe('2027-02-28');
+});
+
+it.each([
+  ['2000-01-31', '2000-02-29'],
+  ['2100-01-31', '2100-02-28'],
+])('applies the leap rule of centuries to a month after %s', (date, expectedDate) => {
+  expect(addMonths(date, 1)).toBe(expectedDate);
+});
+
+it('adds and subtracts months as moment does', () => {
+  const dates = fc.nat(60_000).map((dayCount) => addDays('1950-01-01', dayCount));
+  fc.assert(
+    fc.property(dates, fc.integer({ min: -600, max: 600 }), (date, monthCount) => {
+      const expectedDate = moment.utc(date).add(monthCount, 'months').format('YYYY-MM-DD');
+      expect(addMonths(date, monthCount)).toBe(expectedDate);
+    }),
+    { numRuns: 2000 },
+  );
 });

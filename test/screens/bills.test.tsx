@@ -38,6 +38,14 @@ it('creates one expense for a double tap on Mark paid', async () => {
   expect(server.listRecords('transactions')).toMatchObject([{ amount: '1840.00', source: 'bill' }]);
 });
 
+it('makes the bill due again on Undo', async () => {
+  await openBills();
+  await pressButton(/^Mark paid/);
+  expect(screen.queryByText('3 days late')).toBeNull();
+  await pressButton('Undo');
+  expect(screen.getByText('3 days late')).toBeOnTheScreen();
+});
+
 it('copies a field after unlocking', async () => {
   await openBills();
   await pressButton(/^Banking details/);

@@ -1,5 +1,6 @@
 import { compareStrings, groupBy, sumBy } from '@/domain/arrays';
-import { addDays, addMonths, type IsoDate } from '@/domain/dates/calendar';
+import { addDays, type IsoDate } from '@/domain/dates/calendar';
+import { addMonthsToCompactDate, fromCompactDate, toCompactDate } from '@/domain/dates/compactDate';
 import { deriveId } from '@/domain/ids';
 import { toCents } from '@/domain/money/cents';
 import { isHeld } from '@/domain/portfolio/figures';
@@ -28,31 +29,27 @@ export interface DueBill extends Occurrence {
   upcomingCount: number;
 }
 
-// Deriving an id takes a SHA-1 hash, and an old bill has many paid occurrences to skip.
-const occurrenceCache = new WeakMap<Schedule, Occurrence[]>();
-
-/** Each date is counted from nextDue, so a bill due on the 31st returns to it after February. */
-function getOccurrence(bill: Schedule, index: number): Occurrence {
-  const occurrences = occurrenceCache.get(bill) ?? [];
-  if (!occurrences[index]) {
-    const dueDate = addMonths(bill.nextDue, index * INTERVAL_MONTHS[bill.frequency]);
-    occurrences[index] = { dueDate, paymentId: deriveId('bill', bill.id, dueDate) };
-    occurrenceCache.set(bill, occurrences);
-  }
-  return occurrences[index];
+/** A payment's id is this prefix and its due date as YYYYMMDD, so a bill takes one SHA-1 hash. */
+function derivePaymentIdPrefix(billId: string): string {
+  return deriveId('bill', billId).slice(0, -'YYYYMMDD'.length);
 }
 
 /** Returns the first unpaid occurrence, and every later one that is due by endDate. */
 export function listUnpaidOccurrences(
-  bill: Schedule,
+  { id, nextDue, frequency }: Schedule,
   paymentIds: ReadonlySet<string>,
   endDate: IsoDate,
 ): Occurrence[] {
+  const idPrefix = derivePaymentIdPrefix(id);
+  const firstDate = toCompactDate(nextDue);
+  const lastDate = toCompactDate(endDate);
   const unpaid: Occurrence[] = [];
-  for (let index = 0; ; index += 1) {
-    const occurrence = getOccurrence(bill, index);
-    if (unpaid.length > 0 && occurrence.dueDate > endDate) return unpaid;
-    if (!paymentIds.has(occurrence.paymentId)) unpaid.push(occurrence);
+  for (let monthCount = 0; ; monthCount += INTERVAL_MONTHS[frequency]) {
+    // Each date is counted from nextDue, so a bill due on the 31st returns to it after February.
+    const date = addMonthsToCompactDate(firstDate, monthCount);
+    if (unpaid.length > 0 && date > lastDate) return unpaid;
+    const paymentId = idPrefix + date;
+    if (!paymentIds.has(paymentId)) unpaid.push({ dueDate: fromCompactDate(date), paymentId });
   }
 }
 

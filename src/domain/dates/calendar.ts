@@ -1,5 +1,6 @@
-// These functions call moment, which is slow on Hermes. In a loop over records, compare the strings.
+// moment is slow on Hermes. In a loop over records, avoid the functions that call it.
 import moment from 'moment';
+import { addMonthsToCompactDate, fromCompactDate, toCompactDate } from './compactDate';
 
 /** YYYY-MM-DD, with no time zone. */
 export type IsoDate = string;
@@ -42,7 +43,7 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
-  return moment.utc(date).add(monthCount, 'months').format(ISO_DATE_FORMAT);
+  return fromCompactDate(addMonthsToCompactDate(toCompactDate(date), monthCount));
 }
 
 export function countDays(start: IsoDate, end: IsoDate): number {
