@@ -29,22 +29,27 @@ export interface DueBill extends Occurrence {
   upcomingCount: number;
 }
 
+const paymentIdPrefixes = new WeakMap<Schedule, string>();
+
 /** A payment's id is this prefix and its due date as YYYYMMDD, so a bill takes one SHA-1 hash. */
-function derivePaymentIdPrefix(billId: string): string {
-  return deriveId('bill', billId).slice(0, -'YYYYMMDD'.length);
+function getPaymentIdPrefix(bill: Schedule): string {
+  const prefix =
+    paymentIdPrefixes.get(bill) ?? deriveId('bill', bill.id).slice(0, -'YYYYMMDD'.length);
+  paymentIdPrefixes.set(bill, prefix);
+  return prefix;
 }
 
 /** Returns the first unpaid occurrence, and every later one that is due by endDate. */
 export function listUnpaidOccurrences(
-  { id, nextDue, frequency }: Schedule,
+  bill: Schedule,
   paymentIds: ReadonlySet<string>,
   endDate: IsoDate,
 ): Occurrence[] {
-  const idPrefix = derivePaymentIdPrefix(id);
-  const firstDate = toCompactDate(nextDue);
+  const idPrefix = getPaymentIdPrefix(bill);
+  const firstDate = toCompactDate(bill.nextDue);
   const lastDate = toCompactDate(endDate);
   const unpaid: Occurrence[] = [];
-  for (let monthCount = 0; ; monthCount += INTERVAL_MONTHS[frequency]) {
+  for (let monthCount = 0; ; monthCount += INTERVAL_MONTHS[bill.frequency]) {
     // Each date is counted from nextDue, so a bill due on the 31st returns to it after February.
     const date = addMonthsToCompactDate(firstDate, monthCount);
     if (unpaid.length > 0 && date > lastDate) return unpaid;
