@@ -11,6 +11,7 @@ const connectivity = createDeviceConnectivity('https://api.example.com');
 it('probes our own server', () => {
   expect(NetInfo.configure).toHaveBeenCalledWith({
     reachabilityUrl: 'https://api.example.com/health',
+    useNativeReachability: false,
   });
 });
 

@@ -28,9 +28,9 @@ function Inline({ token }: { token: MarkedToken }) {
         </Text>
       );
     case 'em':
-      // No italic font is bundled and iOS synthesises none, so the weight also marks emphasis.
+      // Only upright fonts are bundled. With a fontStyle, Android would use the system's font.
       return (
-        <Text className="font-medium italic">
+        <Text className="font-medium">
           <Inlines tokens={token.tokens} />
         </Text>
       );

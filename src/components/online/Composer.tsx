@@ -14,6 +14,8 @@ import { useHasWriteAccess } from '@/hooks/subscription/useWriteAccess';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useTheme } from '@/hooks/useTheme';
 
+export const COMPOSER_PADDING = 12;
+
 interface ComposerProps {
   label: string;
   subscribeLabel: string;
@@ -53,7 +55,7 @@ export function Composer({
   return (
     <View
       className="gap-2 border-t border-border bg-surface px-4 pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      style={{ paddingBottom: Math.max(insets.bottom, COMPOSER_PADDING) }}
     >
       {children}
       {hasWriteAccess ? (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
+import { COMPOSER_PADDING } from './Composer';
 
 interface OnlineScreenProps {
   title: string;
@@ -27,7 +28,7 @@ export function OnlineScreen({ offlineMessage, children, ...props }: OnlineScree
       )}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={Math.min(0, COMPOSER_PADDING - insets.bottom)}
         style={{ flex: 1 }}
       >
         {children}

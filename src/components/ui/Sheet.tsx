@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const TRANSITION_MS = 220;
+const PADDING = 16;
 
 export interface SheetProps {
   title: string;
@@ -25,6 +26,7 @@ export function SheetFrame({
   children,
 }: SheetProps & { action?: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, PADDING);
   return (
     <View
       role="dialog"
@@ -42,7 +44,7 @@ export function SheetFrame({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={PADDING - paddingBottom}
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 12 }}
       >
@@ -51,10 +53,7 @@ export function SheetFrame({
           exiting={SlideOutDown.duration(TRANSITION_MS)}
           style={{ flexShrink: 1 }}
         >
-          <View
-            className="shrink rounded-t-3xl bg-surface"
-            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
-          >
+          <View className="shrink rounded-t-3xl bg-surface" style={{ paddingBottom }}>
             <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
               <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
                 {title}

@@ -6,8 +6,12 @@ export interface Connectivity {
 }
 
 export function createDeviceConnectivity(apiUrl: string): Connectivity {
-  // NetInfo probes a Google address unless it is given another.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+  NetInfo.configure({
+    // NetInfo probes a Google address unless it is given another.
+    reachabilityUrl: `${apiUrl}/health`,
+    // Android's own result is false on a VPN without a bandwidth estimate, and on a local network.
+    useNativeReachability: false,
+  });
   return {
     // null means not determined yet, which counts as online.
     subscribe: (listener) =>
