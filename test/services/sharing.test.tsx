@@ -46,3 +46,10 @@ it('deletes the partial file if streaming fails', async () => {
   await expect(streaming).rejects.toThrow('No space');
   expect(new File(Paths.cache, 'shared', CSV_FILE.name).exists).toBe(false);
 });
+
+it('downloads with the given headers', async () => {
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockResolvedValueOnce({} as never);
+  const headers = { Authorization: 'Bearer token' };
+  await deviceSharing.shareDownload('https://api.example.com/export', headers, CSV_FILE);
+  expect(downloadFile.mock.lastCall![2]).toEqual({ headers });
+});

@@ -30,8 +30,6 @@ export async function postFile<Result>(
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   body.append('file', part);
   const response = await client.post<Result>(path, body, {
-    // Without this header axios labels the body as URL-encoded on a phone.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: calculateTimeoutMs(sizeBytes),
     onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(100, Math.round(progress * 100))),
   });
