@@ -95,12 +95,13 @@ test('a chart shows the value under the finger', async ({ page }) => {
   const account = await createAccount();
   await createProperty(account);
   await openDashboard(page, account);
+  const chart = page.getByRole('img', { name: /Portfolio value over 12 months/ }).locator('canvas');
 
-  await page
-    .getByRole('img', { name: /Portfolio value over 12 months/ })
-    .locator('canvas')
-    .hover({ force: true });
-  await page.mouse.down();
-
-  await expect(getText(page, /\d{4} · R\s2,000,000/)).toBeVisible();
+  // The canvas gives no signal that it is ready for a press, so the press is retried.
+  await expect(async () => {
+    await page.mouse.up();
+    await chart.hover({ force: true });
+    await page.mouse.down();
+    await expect(getText(page, /\d{4} · R\s2,000,000/)).toBeVisible({ timeout: 2000 });
+  }).toPass({ timeout: 30_000 });
 });
