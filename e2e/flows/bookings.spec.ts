@@ -1,5 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createAccount, createProperty, listRecords, type TestAccount } from '../support/account';
+import { addDays } from '@/domain/dates/calendar';
+import {
+  createAccount,
+  createProperty,
+  getToday,
+  listRecords,
+  type TestAccount,
+} from '../support/account';
 import {
   chooseRadio,
   fillFields,
@@ -46,7 +53,7 @@ test('acceptance 5: confirming a booking with 4,500 posts income with source boo
 
   await chooseRadio(page, 'Transactions');
 
-  await expect(page.getByRole('button', { name: /Short stay/ })).toContainText(
+  await expect(page.getByRole('button', { name: /Stay, 3 nights/ })).toContainText(
     /\+R\s4,500\.00.*Booking/,
   );
   expect(await listRecords(account, 'transactions')).toMatchObject([
@@ -60,7 +67,7 @@ test('an amount confirmed offline survives a sync that moved the stay', async ({
 }) => {
   await context.setOffline(true);
   await confirmFirstStay(page);
-  await publishFeed(account, 'stays', 1);
+  await publishFeed(account, 'stays', addDays(getToday(), 1));
   const [link] = await listRecords(account, 'calendarLinks');
   await account.client.post(`/calendar-links/${link.id}/sync`);
   const findStay = async () =>

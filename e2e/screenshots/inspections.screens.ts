@@ -14,6 +14,12 @@ test('inspections', async ({ page }, { project }) => {
   await pressButton(page, 'Edit Oven and hob');
   await captureScreen(page, 'inspection-item-form');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Photo 1 of Oven and hob');
+  await captureScreen(page, 'inspection-photo');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add room');
+  await captureScreen(page, 'inspection-room-form');
+  await pressButton(page, 'Close');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'inspection-menu');
   const pdf = await catchSharedPdf(page, () => pressButton(page, 'Download a draft PDF'));

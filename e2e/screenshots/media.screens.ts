@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, createProperty, signIn } from '../support/account';
-import { fillFields, getText, openDashboard, openTab, pressButton } from '../support/app';
+import { fillFields, openDashboard, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { chooseFiles, getDemoFilePath, openMoreRow, takePhoto } from '../support/media';
@@ -26,6 +26,7 @@ test.describe('demo account', () => {
     await pressButton(page, 'Edit tabs');
     await captureScreen(page, 'vault-tabs');
     await pressButton(page, /^Leases/);
+    await captureScreen(page, 'vault-tab-form');
     await pressButton(page, 'Delete');
     await captureScreen(page, 'vault-tab-delete');
   });
@@ -34,7 +35,7 @@ test.describe('demo account', () => {
     await pressButton(page, 'Add expense');
     await pressButton(page, 'Add receipt');
     await chooseFiles(page, getDemoFilePath('receipt.jpg'));
-    await getText(page, 'Tap to view').scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: 'View receipt' }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'receipt');
     await pressButton(page, 'Close');
     await pressButton(page, 'Discard changes');
@@ -45,6 +46,8 @@ test.describe('demo account', () => {
     await captureScreen(page, 'photos');
     await pressButton(page, /^Photo 2/);
     await captureScreen(page, 'photos-viewer');
+    await pressButton(page, 'Caption');
+    await captureScreen(page, 'photos-caption-form');
   });
 });
 

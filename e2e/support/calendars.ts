@@ -1,4 +1,3 @@
-import { addDays } from '@/domain/dates/calendar';
 import { buildCalendarFeed } from '@test/support/calendarFeed';
 import { getToday, type TestAccount } from './account';
 
@@ -6,9 +5,8 @@ import { getToday, type TestAccount } from './account';
 export async function publishFeed(
   { client }: TestAccount,
   name: string,
-  startOffsetDays = 0,
+  start = getToday(),
 ): Promise<string> {
-  const start = addDays(getToday(), startOffsetDays);
   await client.put(
     `/dev/calendars/${name}`,
     buildCalendarFeed(start, ['Reserved', 'Reserved', 'Airbnb (Not available)']),

@@ -85,6 +85,8 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 150,
 };
 
+const PAYWALL_STATE = { routes: [{ name: 'Tabs' }, { name: 'Paywall' }] };
+
 function useNavigationTheme(): Theme {
   const { scheme, palette } = useTheme();
   return useMemo(() => {
@@ -101,12 +103,15 @@ function useNavigationTheme(): Theme {
   }, [palette, scheme]);
 }
 
-export function RootNavigator() {
+export function RootNavigator({ startsWithPaywall }: { startsWithPaywall: boolean }) {
   useQueryListeners();
   useTimeZoneUpdate();
 
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      initialState={startsWithPaywall ? PAYWALL_STATE : undefined}
+    >
       <Stack.Navigator
         initialRouteName="Tabs"
         screenOptions={{ headerShown: false }}

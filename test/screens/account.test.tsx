@@ -22,6 +22,19 @@ it('takes a returning member from Sign-in to the Dashboard', async () => {
   expect(await screen.findByText('Start your portfolio')).toBeOnTheScreen();
 });
 
+it('shows the paywall to a lapsed member after sign-in', async () => {
+  await renderSignedOut(new MemoryServer({}, { subscription: 'none' }));
+  await pressButton('Continue with Google');
+  expect(await screen.findByText('Keep your books up to date')).toBeOnTheScreen();
+});
+
+it('opens the read-only Dashboard when the paywall of a sign-in is closed', async () => {
+  await renderSignedOut(new MemoryServer({}, { subscription: 'none' }));
+  await pressButton('Continue with Google');
+  await pressButton('Close');
+  expect(screen.getByText('Read-only. You can view and export.')).toBeOnTheScreen();
+});
+
 it("stores the chosen country's currency and tax year", async () => {
   const server = new MemoryServer({}, { country: null });
   await renderApp(server);

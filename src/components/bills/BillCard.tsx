@@ -54,8 +54,8 @@ export function BillCard({ dueBill, onShowDetails, onMarkPaid }: BillCardProps) 
       >
         <IconTile icon={getCategoryIcon(bill.category)} tone="neutral" />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="bodyMedium" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="bodyMedium" numberOfLines={1} className="min-w-[40%] flex-1">
               {bill.payee}
             </Text>
             <Figure color={isPaused ? 'muted' : 'foreground'}>

@@ -19,8 +19,13 @@ import { useToday } from '@/hooks/useToday';
 import { BookingNotices } from './BookingNotices';
 
 const STATUS_OPTIONS = toOptions(STATUS_LABELS).filter(({ value }) => value !== 'pending_review');
+const NEW_STATUS_OPTIONS = STATUS_OPTIONS.filter(({ value }) => value !== 'dismissed');
 
-export function BookingFields({ form: { control, getValues, setValue }, draft }: BookingEditor) {
+export function BookingFields({
+  form: { control, getValues, setValue },
+  draft,
+  deleteBooking,
+}: BookingEditor) {
   const today = useToday();
   const properties = useProperties();
   const activeCurrency = useActiveCurrency();
@@ -60,7 +65,12 @@ export function BookingFields({ form: { control, getValues, setValue }, draft }:
         currency={currency}
         autoFocus={draft.amount === null && draft.status === 'confirmed'}
       />
-      <ChipField control={control} name="status" label="Status" options={STATUS_OPTIONS} />
+      <ChipField
+        control={control}
+        name="status"
+        label="Status"
+        options={isImported || deleteBooking ? STATUS_OPTIONS : NEW_STATUS_OPTIONS}
+      />
       {!isImported && (
         <>
           <SelectField

@@ -22,6 +22,7 @@ export function CalendarLinkCard({ link }: { link: CalendarLink }) {
   const isOnline = useIsOnline();
   const property = useRecord('properties', link.propertyId);
   const { isSyncing, syncLinks } = useCalendarSync();
+  const openForm = (): void => navigate('CalendarLinkForm', { draft: link });
 
   return (
     <Card>
@@ -35,11 +36,16 @@ export function CalendarLinkCard({ link }: { link: CalendarLink }) {
               ? `Last synced ${formatTimeAgo(link.lastSyncAt, clock.getNowMs())}`
               : 'Not synced yet'
           }
-          onPress={() => navigate('CalendarLinkForm', { draft: link })}
+          onPress={openForm}
         />
       </View>
       {link.lastError !== null && (
-        <Notice tone="negative" icon={CircleAlert} message={link.lastError} />
+        <Notice
+          tone="negative"
+          icon={CircleAlert}
+          message={link.lastError}
+          action={{ label: 'Edit link', onPress: openForm }}
+        />
       )}
       {property?.saleDate ? (
         <Notice message="This property is sold, so its calendar no longer syncs." />

@@ -22,7 +22,11 @@ function LabelledFigure({
   variant,
 }: ResultFigure & { variant?: TextVariant }) {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="min-w-[47%] gap-0.5">
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="min-w-[47%] max-[359px]:min-w-[40%] gap-0.5"
+    >
       <Text variant="caption" color="summary-muted">
         {label}
       </Text>

@@ -50,7 +50,12 @@ function ReportSheet({ post, onClose }: { post: Post; onClose: () => void }) {
 
 export function ReportPostButton({ post }: { post: Post }) {
   const sheet = useDisclosure();
-  if (post.isReportedByViewer) return <Badge icon={Flag} label="Reported" />;
+  if (post.isReportedByViewer)
+    return (
+      <View className="pr-2">
+        <Badge icon={Flag} label="Reported" />
+      </View>
+    );
   return (
     <>
       <IconButton

@@ -29,7 +29,7 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
           leading={
             <View
               aria-hidden
-              className="h-10 w-10 items-center justify-center rounded-full bg-primary-soft"
+              className="h-10 w-10 items-center justify-center rounded-full bg-primary-soft max-[359px]:hidden"
             >
               <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
                 {getInitials(name)}

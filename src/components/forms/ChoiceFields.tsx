@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { Switch, View } from 'react-native';
-import { ChipRow, ChoiceChips } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/Chip';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -24,10 +24,8 @@ export function ChipField<Values extends FieldValues, Output>({
   const { frameRef, errorMessage, ...choice } = useChoiceField(props);
   return (
     <FieldFrame ref={frameRef} hint={props.hint} errorMessage={errorMessage}>
-      <View role="radiogroup" aria-label={label}>
-        <ChipRow>
-          <ChoiceChips variant="inset" options={options} {...choice} />
-        </ChipRow>
+      <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
+        <ChoiceChips variant="inset" options={options} {...choice} />
       </View>
     </FieldFrame>
   );

@@ -66,7 +66,7 @@ export function FormSheet(props: FormProps) {
     <FormGuard {...props}>
       <SheetFrame title={props.title} onClose={goBack} action={<DeleteButton {...props} />}>
         <SheetFormScroll>{props.children}</SheetFormScroll>
-        <View className="px-4">
+        <View className="-mt-3 bg-surface px-4 pt-3">
           <SubmitButton {...props} />
         </View>
       </SheetFrame>

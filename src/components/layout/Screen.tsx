@@ -53,16 +53,22 @@ export function Screen({
   const { goBack } = useNavigation();
   return (
     <ScreenBackground>
-      <View className="min-h-16 flex-row items-center gap-2 px-4">
+      <View className="min-h-16 flex-row items-center gap-2 px-4 max-[359px]:gap-0.5">
         <IconButton
           icon={isModal ? X : ChevronLeft}
           label={isModal ? 'Close' : 'Back'}
           onPress={goBack}
         />
-        <Text variant="heading" role="heading" numberOfLines={1} className="flex-1 text-center">
+        <Text
+          variant="heading"
+          role="heading"
+          // A second line would split a single word.
+          numberOfLines={title.includes(' ') ? 2 : 1}
+          className="flex-1 text-center max-[359px]:text-[15px]"
+        >
           {title}
         </Text>
-        <View className="min-w-11 flex-row gap-2">{actions}</View>
+        <View className="min-w-11 flex-row gap-2 max-[359px]:gap-0.5">{actions}</View>
       </View>
       {hasStatusBanner && <StatusBanner />}
       {children}

@@ -1,17 +1,22 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatches } from '@/components/ui/NoMatches';
 import { useCountry } from '@/hooks/account/useProfile';
 
-export function LearnEmptyState({ isSearching }: { isSearching: boolean }) {
+export function LearnEmptyState({
+  isSearching,
+  onShowAll,
+}: {
+  isSearching: boolean;
+  onShowAll: () => void;
+}) {
   const { name } = useCountry();
   if (isSearching)
     return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
+      <NoMatches
         title="No matches"
         message="Try another word, such as yield, trust or deposit."
+        onShowAll={onShowAll}
       />
     );
   return (

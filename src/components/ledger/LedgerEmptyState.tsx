@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ImportButton } from '@/components/imports/ImportLinks';
 import { FirstLoad } from '@/components/sync/FirstLoad';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatches } from '@/components/ui/NoMatches';
 import type { LedgerState } from '@/hooks/ledger/useLedger';
 
 export function LedgerEmptyState({ isLoaded, hasTransactions, clearFilters }: LedgerState) {
@@ -14,14 +14,11 @@ export function LedgerEmptyState({ isLoaded, hasTransactions, clearFilters }: Le
   if (!isLoaded) return <FirstLoad heights={[200, 320]} />;
   if (hasTransactions) {
     return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
+      <NoMatches
         title="No matching transactions"
         message="Try another tax year, or fewer filters."
-      >
-        <Button variant="secondary" label="Show all" onPress={clearFilters} />
-      </EmptyState>
+        onShowAll={clearFilters}
+      />
     );
   }
   return (

@@ -9,6 +9,7 @@ import { formatMonth } from '@/domain/dates/formatDate';
 import { isLedgerMonth, listLedgerItems, type LedgerMonth } from '@/domain/ledger/ledger';
 import { formatMoney } from '@/domain/money/formatMoney';
 import type { LedgerState } from '@/hooks/ledger/useLedger';
+import { useToday } from '@/hooks/useToday';
 import type { Currency } from '@/lib/api/types';
 import { CurrencySwitch } from './CurrencySwitch';
 import { LedgerEmptyState } from './LedgerEmptyState';
@@ -42,6 +43,7 @@ function MonthHeader({
 /** The filters, the summary and the transactions by month. */
 export function LedgerList(state: LedgerState) {
   const { ledger, filter, isLoaded, hasTransactions } = state;
+  const today = useToday();
   const items = useMemo(() => (isLoaded ? listLedgerItems(ledger) : []), [isLoaded, ledger]);
 
   return (
@@ -69,7 +71,7 @@ export function LedgerList(state: LedgerState) {
               isFirst={isLedgerMonth(items[index - 1])}
               isLast={index === items.length - 1 || isLedgerMonth(items[index + 1])}
             >
-              <TransactionRow transaction={item} />
+              <TransactionRow transaction={item} isToday={item.date === today} />
             </ListCardSlice>
           )
         }

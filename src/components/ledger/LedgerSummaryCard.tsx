@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { PairedBarChart } from '@/components/charts/PairedBarChart';
 import { Card } from '@/components/ui/Card';
 import { getSignColor } from '@/components/ui/Figure';
@@ -9,6 +10,7 @@ import { getLedgerRange, type Ledger, type LedgerFilter } from '@/domain/ledger/
 import { listPeriodTotals, type PeriodTotals } from '@/domain/ledger/periods';
 import { formatMoney } from '@/domain/money/formatMoney';
 import { formatCount, joinDetails } from '@/domain/text';
+import { UntaxedNote } from './UntaxedNote';
 
 export const LedgerSummaryCard = memo(function LedgerSummaryCard({
   ledger,
@@ -50,9 +52,12 @@ export const LedgerSummaryCard = memo(function LedgerSummaryCard({
         }))}
         formatTooltip={(index) => describePeriod(periods[index])}
       />
-      <Text variant="caption" color="muted">
-        {joinDetails(formatDateRange(range), formatCount(ledger.transactionCount, 'transaction'))}
-      </Text>
+      <View className="gap-1">
+        <Text variant="caption" color="muted">
+          {joinDetails(formatDateRange(range), formatCount(ledger.transactionCount, 'transaction'))}
+        </Text>
+        <UntaxedNote ledger={ledger} currency={currency} />
+      </View>
     </Card>
   );
 });

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Paperclip from 'lucide-react-native/icons/paperclip';
+import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { FieldButton } from '@/components/forms/FieldButton';
+import { FieldFrame, getInputBoxClass } from '@/components/forms/FieldFrame';
 import { AddFileFlow } from '@/components/media/AddFileFlow';
 import { FileThumbnail } from '@/components/media/FileThumbnail';
-import { UploadNotice } from '@/components/media/UploadStatus';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { createReceipt, RECEIPT_EXTENSIONS, type Receipt } from '@/domain/ledger/receipts';
 import { buildFileName } from '@/domain/reports/fileName';
 import { useChoiceField, type FieldProps } from '@/hooks/forms/useChoiceField';
@@ -30,50 +30,46 @@ function ReceiptRow({
   });
 
   return (
-    <>
-      <View className="flex-row items-center rounded-xl border border-border pl-3 pr-1">
-        <View className="flex-1">
-          <ListRow
-            leading={<FileThumbnail mediaId={mediaId} mime={mime} extension={extension} />}
-            title="Receipt"
-            detail={isLoading ? 'Opening…' : 'Tap to view'}
-            trailing={null}
-            onPress={
-              extension === 'pdf'
-                ? openFile
-                : () => navigate('Photo', { mediaId, title: 'Receipt' })
-            }
-          />
-        </View>
-        {onRemove && (
-          <IconButton icon={X} variant="plain" label="Remove receipt" onPress={onRemove} />
-        )}
-      </View>
-      <UploadNotice mediaIds={[mediaId]} />
-    </>
+    <View className="flex-row items-center rounded-xl border border-border">
+      <Pressable
+        role="button"
+        aria-label="View receipt"
+        onPress={
+          extension === 'pdf' ? openFile : () => navigate('Photo', { mediaId, title: 'Receipt' })
+        }
+        className="min-h-[46px] flex-1 flex-row items-center gap-2 pl-1.5 active:opacity-60"
+      >
+        <FileThumbnail mediaId={mediaId} mime={mime} extension={extension} isCompact />
+        <Text variant="bodyMedium" color="primary" numberOfLines={1} className="flex-1">
+          {isLoading ? 'Opening…' : 'View'}
+        </Text>
+      </Pressable>
+      {onRemove && (
+        <IconButton icon={X} variant="plain" label="Remove receipt" onPress={onRemove} />
+      )}
+    </View>
   );
 }
 
 /** The field's value is a Receipt or null. */
 export function ReceiptField<Values extends FieldValues, Output>(
-  props: Omit<FieldProps<Values, Output>, 'label'>,
+  props: FieldProps<Values, Output>,
 ) {
   const { value, onChange, isDisabled } = useChoiceField(props);
   const flow = useDisclosure();
 
   return (
-    <>
+    <FieldFrame label={props.label}>
       {value && (
         <ReceiptRow receipt={value} onRemove={isDisabled ? undefined : () => onChange(null)} />
       )}
       {!value && !isDisabled && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Paperclip}
-          label="Add receipt"
-          onPress={flow.open}
-        />
+        <FieldButton icon={Camera} label="Add receipt" onPress={flow.open} />
+      )}
+      {!value && isDisabled && (
+        <View className={getInputBoxClass(undefined)}>
+          <Text color="muted">None</Text>
+        </View>
       )}
       {flow.isOpen && (
         <AddFileFlow
@@ -87,6 +83,6 @@ export function ReceiptField<Values extends FieldValues, Output>(
           onClose={flow.close}
         />
       )}
-    </>
+    </FieldFrame>
   );
 }

@@ -26,8 +26,10 @@ const SOURCE_LABELS = {
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,
+  isToday,
 }: {
   transaction: Transaction;
+  isToday: boolean;
 }) {
   const { navigate } = useNavigation();
   const { vocabulary } = useCountry();
@@ -37,6 +39,8 @@ export const TransactionRow = memo(function TransactionRow({
   const { category, currency, date, kind, note, source } = transaction;
   const isIncome = kind === 'income';
   const booking = useRecord('bookings', source === 'booking' ? transaction.sourceRef : null);
+  // The note of a booking's rows is its platform and nights, which the income row takes as its title.
+  const title = (booking && isIncome && note) || getCategoryLabel(category, vocabulary);
 
   function openForm(): void {
     if (booking) navigate('BookingForm', { draft: booking });
@@ -51,9 +55,9 @@ export const TransactionRow = memo(function TransactionRow({
     >
       <IconTile icon={getCategoryIcon(category)} tone={isIncome ? 'positive' : 'neutral'} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyMedium" numberOfLines={1} className="flex-1">
-            {getCategoryLabel(category, vocabulary)}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="bodyMedium" numberOfLines={1} className="min-w-[40%] flex-1">
+            {title}
           </Text>
           <Figure color={isIncome ? 'positive' : 'foreground'}>
             {formatMoney(getSignedCents(transaction), currency, {
@@ -64,7 +68,11 @@ export const TransactionRow = memo(function TransactionRow({
         </View>
         <View className="flex-row items-center gap-2">
           <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
-            {joinDetails(formatDayAndMonth(date), (property ?? owner)?.name, note)}
+            {joinDetails(
+              isToday ? 'Today' : formatDayAndMonth(date),
+              (property ?? owner)?.name,
+              !booking && note,
+            )}
           </Text>
           {transaction.receiptMediaId !== null && (
             <View role="img" aria-label="Has a receipt">

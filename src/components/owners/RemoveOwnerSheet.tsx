@@ -31,7 +31,7 @@ export function RemoveOwnerSheet({ owner, editor, onClose }: RemoveOwnerSheetPro
     return (
       <ConfirmSheet
         title="This owner can’t be deleted yet"
-        message={`${owner.name} owns ${formatCount(heldCount, 'property', 'properties')}. Give each a new owner, mark it as sold or delete it first.`}
+        message={`${owner.name} owns ${formatCount(heldCount, 'property', 'properties')}. Give ${heldCount === 1 ? 'it' : 'each'} a new owner, mark it as sold or delete it first.`}
         actions={[]}
         cancelLabel="OK"
         onClose={onClose}

@@ -39,14 +39,18 @@ export const PropertyCard = memo(function PropertyCard({ property }: { property:
             {property.name}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {joinDetails(
-              owner?.name,
-              saleDate
-                ? `Sold ${formatShortMonth(saleDate)}`
-                : RENTAL_TYPE_LABELS[property.rentalType],
-            )}
+            {joinDetails(owner?.name, !saleDate && RENTAL_TYPE_LABELS[property.rentalType])}
           </Text>
-          <Figure variant="heading">{formatMoney(getLatestValueCents(property), currency)}</Figure>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Figure variant="heading">
+              {formatMoney(getLatestValueCents(property), currency)}
+            </Figure>
+            {saleDate && (
+              <Text variant="label" color="accent-text">
+                Sold {formatShortMonth(saleDate)}
+              </Text>
+            )}
+          </View>
           {isPending && <PendingLabel />}
         </View>
         <Icon icon={ChevronRight} color="muted" />

@@ -1,7 +1,5 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { CardGap, ScreenList } from '@/components/layout/ScreenContent';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatches } from '@/components/ui/NoMatches';
 import type { Property } from '@/lib/api/types';
 import { PropertyCard } from './PropertyCard';
 
@@ -19,14 +17,11 @@ export function PropertyList({
       renderItem={({ item }) => <PropertyCard property={item} />}
       ItemSeparatorComponent={CardGap}
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
+        <NoMatches
           title="No matching properties"
           message="Try another name or owner."
-        >
-          <Button variant="secondary" label="Show all" onPress={onClearFilters} />
-        </EmptyState>
+          onShowAll={onClearFilters}
+        />
       }
     />
   );

@@ -1,37 +1,18 @@
-import Landmark from 'lucide-react-native/icons/landmark';
 import { View } from 'react-native';
 import { OWNER_ICONS } from '@/components/owners/ownerIcons';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { formatDateRange } from '@/domain/dates/formatDate';
 import { OWNER_KIND_LABELS } from '@/domain/portfolio/labels';
 import type { OwnerSummary } from '@/domain/tax/ownerSummary';
 import { joinDetails } from '@/domain/text';
-import { useCountry } from '@/hooks/account/useProfile';
-import { useMissingInterest } from '@/hooks/tax/useTaxSummaries';
 import { OwnerTaxFigures } from './OwnerTaxFigures';
+import { InterestReminder, TaxRateReminder } from './TaxReminders';
 
 interface OwnerTaxCardProps {
   summary: OwnerSummary;
   showsRange: boolean;
   /** Opens the breakdown. */
   onPress?: () => void;
-}
-
-function InterestReminder({ summary, onPress }: { summary: OwnerSummary; onPress: () => void }) {
-  const { vocabulary } = useCountry();
-  const missingInterest = useMissingInterest(summary);
-  if (missingInterest.length === 0) return null;
-  return (
-    <View className="pb-4">
-      <Notice
-        tone="primary"
-        icon={Landmark}
-        message={`Some ${vocabulary.bond} interest is missing`}
-        action={{ label: 'Review', onPress }}
-      />
-    </View>
-  );
 }
 
 export function OwnerTaxCard({ summary, showsRange, onPress }: OwnerTaxCardProps) {
@@ -49,7 +30,8 @@ export function OwnerTaxCard({ summary, showsRange, onPress }: OwnerTaxCardProps
         onPress={onPress}
       />
       <OwnerTaxFigures summary={summary} />
-      {onPress && <InterestReminder summary={summary} onPress={onPress} />}
+      <TaxRateReminder summary={summary} />
+      {onPress && <InterestReminder summary={summary} onReview={onPress} />}
     </View>
   );
 }

@@ -43,10 +43,10 @@ export function Chip({
       aria-checked={role === 'radio' ? variant === 'selected' : undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="min-h-11 max-w-44 justify-center active:opacity-70"
+      className="min-h-11 max-w-44 shrink justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-3.5 ${className}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-3.5 max-[359px]:px-2.5 ${className}`}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
         <Text variant="captionMedium" color={color} numberOfLines={1} className="shrink">

@@ -23,7 +23,7 @@ export function OptionRow({
 }: OptionRowProps) {
   const indicator = (
     <View
-      className={`h-6 w-6 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'border-2 border-border'}`}
+      className={`h-6 w-6 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'border border-muted'}`}
     >
       {isSelected && <Icon icon={Check} color="on-primary" size={15} />}
     </View>

@@ -28,17 +28,17 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 py-[3px] active:opacity-70 ${widthClass}`}
+            className={`min-h-11 min-w-11 py-[3px] active:opacity-70 ${widthClass}`}
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1 rounded-[10px] px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+              className={`grow flex-row items-center justify-center gap-1 rounded-[10px] px-0.5 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
             >
               <Text
                 variant={isSelected ? 'captionStrong' : 'captionMedium'}
                 color={isSelected ? 'foreground' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
-                className="shrink"
+                className="shrink max-[359px]:text-[12px]"
               >
                 {option.label}
               </Text>

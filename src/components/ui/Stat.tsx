@@ -32,10 +32,12 @@ export function Stat({ label, value, color, dotColor, isEndAligned }: StatProps)
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className={`min-w-[30%] gap-0.5 ${isEndAligned ? 'items-end' : ''}`}
+      className={`min-w-[30%] gap-0.5 max-[359px]:min-w-[28%] ${isEndAligned ? 'items-end' : ''}`}
     >
       <LegendLabel label={label} dotColor={dotColor} />
-      <Figure color={color}>{value}</Figure>
+      <Figure color={color} className="max-[359px]:text-[13px]">
+        {value}
+      </Figure>
     </View>
   );
 }

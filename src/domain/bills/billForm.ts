@@ -90,7 +90,7 @@ export function createBillDraft(id: string, nextDue: IsoDate, currency: Currency
 export function toBillFormValues({ draft, dueDate }: InitialBill): BillFormValues {
   return {
     ...draft,
-    ...toAssignmentValues(draft.propertyId, draft.ownerId),
+    ...toAssignmentValues(draft.propertyId, draft.ownerId, draft.currency),
     amount: toAmountInput(draft.amount),
     nextDue: dueDate,
   };
@@ -108,6 +108,6 @@ export function applyBillForm(
     nextDue: isScheduleUnchanged(initial, fields) ? initial.draft.nextDue : fields.nextDue,
     propertyId: property?.id ?? null,
     ownerId: (property ?? fields).ownerId,
-    currency: (property ?? initial.draft).currency,
+    currency: (property ?? fields).currency,
   };
 }

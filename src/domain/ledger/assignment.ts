@@ -1,6 +1,7 @@
 // The form fields that assign a transaction or a bill to a property, or to an owner only.
 import * as z from 'zod';
-import type { Property } from '@/lib/api/types';
+import { CURRENCY_CODES } from '@/constants/currencies';
+import type { Currency, Property } from '@/lib/api/types';
 
 /** The property field's value for a record that belongs to an owner only. */
 export const NO_PROPERTY = 'none';
@@ -8,6 +9,7 @@ export const NO_PROPERTY = 'none';
 export interface AssignmentValues {
   propertyId: string;
   ownerId: string;
+  currency: Currency;
 }
 
 export const MISSING_OWNER_ERROR = {
@@ -21,6 +23,7 @@ export function defineAssignmentFields(propertiesById: ReadonlyMap<string, Prope
       .string()
       .refine((id) => id === NO_PROPERTY || propertiesById.has(id), 'Choose a property.'),
     ownerId: z.string(),
+    currency: z.enum(CURRENCY_CODES),
   };
 }
 
@@ -28,6 +31,10 @@ export function hasOwner({ propertyId, ownerId }: AssignmentValues): boolean {
   return propertyId !== NO_PROPERTY || ownerId !== '';
 }
 
-export function toAssignmentValues(propertyId: string | null, ownerId: string): AssignmentValues {
-  return { propertyId: propertyId ?? (ownerId === '' ? '' : NO_PROPERTY), ownerId };
+export function toAssignmentValues(
+  propertyId: string | null,
+  ownerId: string,
+  currency: Currency,
+): AssignmentValues {
+  return { propertyId: propertyId ?? (ownerId === '' ? '' : NO_PROPERTY), ownerId, currency };
 }

@@ -7,7 +7,7 @@ import { openAccount, type Account } from '@/sync/account';
 export type Session =
   | { status: 'loading' }
   | { status: 'signedOut'; isExpired: boolean }
-  | { status: 'signedIn'; account: Account };
+  | { status: 'signedIn'; account: Account; isRestored: boolean };
 
 /** Opens the stored account at launch, and closes it on sign-out or a refused refresh. */
 export function useSession(): { session: Session; startSession: (tokens: TokenPair) => void } {
@@ -15,7 +15,7 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
   const [session, setSession] = useState<Session>({ status: 'loading' });
 
   const startSession = useCallback(
-    (tokens: TokenPair) => {
+    (tokens: TokenPair, { isRestored = false } = {}) => {
       const account = openAccount(services, tokens, () => {
         setSession({ status: 'signedOut', isExpired: true });
         void services.tokenStorage.removeTokens();
@@ -27,7 +27,7 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
         await account.signOut();
         setSession({ status: 'signedOut', isExpired: false });
       };
-      setSession({ status: 'signedIn', account: { ...account, signOut } });
+      setSession({ status: 'signedIn', account: { ...account, signOut }, isRestored });
     },
     [services],
   );
@@ -36,7 +36,7 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
     const showSignIn = (): void => setSession({ status: 'signedOut', isExpired: false });
     services.tokenStorage
       .readTokens()
-      .then((tokens) => (tokens ? startSession(tokens) : showSignIn()))
+      .then((tokens) => (tokens ? startSession(tokens, { isRestored: true }) : showSignIn()))
       .catch(showSignIn);
   }, [services, startSession]);
 

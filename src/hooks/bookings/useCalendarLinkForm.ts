@@ -26,6 +26,7 @@ export function useCalendarLinkForm(initialFields?: Partial<Draft<'calendarLinks
     ...initialFields,
   }));
   const storedLink = useRecord('calendarLinks', initialFields?.id);
+  const [isPlatformChosen, setIsPlatformChosen] = useState(storedLink !== undefined);
 
   const form = useEditorForm({
     schema: createCalendarLinkFormSchema(
@@ -41,8 +42,11 @@ export function useCalendarLinkForm(initialFields?: Partial<Draft<'calendarLinks
     },
   });
 
-  const updatePlatform = (): void =>
-    form.setValue('platform', suggestPlatform(form.getValues('url')));
+  /** An unknown host, such as a channel manager's, keeps a platform that the member chose. */
+  function updatePlatform(): void {
+    const platform = suggestPlatform(form.getValues('url'));
+    if (platform !== 'other' || !isPlatformChosen) form.setValue('platform', platform);
+  }
 
   async function pasteLink(): Promise<void> {
     // The text is empty if the clipboard is, or if the member declines to share it.
@@ -55,6 +59,7 @@ export function useCalendarLinkForm(initialFields?: Partial<Draft<'calendarLinks
 
   return {
     form,
+    confirmPlatform: () => setIsPlatformChosen(true),
     updatePlatform,
     pasteLink,
     deleteLink:

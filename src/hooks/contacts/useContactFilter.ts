@@ -29,12 +29,14 @@ export function useContactFilter() {
     });
   }, [allContacts, propertiesById, query, roleKey]);
 
+  function clearFilters(): void {
+    selectRole(undefined);
+    setQuery('');
+  }
+
   useHiddenRecordToast('contacts', {
     isListed: (contact) => contacts.some(({ id }) => id === contact.id),
-    revealRecord: () => {
-      selectRole(undefined);
-      setQuery('');
-    },
+    revealRecord: clearFilters,
   });
 
   return {
@@ -45,5 +47,6 @@ export function useContactFilter() {
     selectRole,
     query,
     setQuery,
+    clearFilters,
   };
 }

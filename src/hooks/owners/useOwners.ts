@@ -16,3 +16,9 @@ export function useOwners(): Owner[] {
 export function useAssignableOwners(currentOwnerId?: string): Owner[] {
   return useOwners().filter(({ id, archived }) => !archived || id === currentOwnerId);
 }
+
+/** Returns the id of the only active owner, which a new record's form preselects. */
+export function useDefaultOwnerId(): string | undefined {
+  const owners = useAssignableOwners();
+  return owners.length === 1 ? owners[0].id : undefined;
+}

@@ -11,7 +11,7 @@ import {
 import { buildPropertyWrites } from '@/domain/portfolio/valuationWrites';
 import { useCountry, useProfile } from '@/hooks/account/useProfile';
 import { useEditorForm, type EditorForm } from '@/hooks/forms/useEditorForm';
-import { useAssignableOwners } from '@/hooks/owners/useOwners';
+import { useDefaultOwnerId } from '@/hooks/owners/useOwners';
 import { useRecord } from '@/hooks/records/useRecords';
 import { useSaveWrites } from '@/hooks/records/useSaveWrites';
 import { useServices } from '@/hooks/useServices';
@@ -31,12 +31,12 @@ export function usePropertyForm(initialFields?: Partial<Draft<'properties'>>): P
   const { currency } = useProfile();
   const country = useCountry();
   const today = useToday();
-  const owners = useAssignableOwners();
+  const defaultOwnerId = useDefaultOwnerId();
   const saveWrites = useSaveWrites();
 
   const [draft] = useState<Draft<'properties'>>(() => ({
     ...createPropertyDraft(generateId(), currency),
-    ownerId: owners.length === 1 ? owners[0].id : '',
+    ownerId: defaultOwnerId ?? '',
     bondRatePct: String(country.typicalBondRatePct),
     bondTermMonths: getTypicalTermMonths(country, null, today),
     ...initialFields,

@@ -58,13 +58,15 @@ export function useVault(propertyId?: string) {
     });
   }, [allDocuments, propertiesById, query, tabId, tabsById]);
 
+  function clearFilters(): void {
+    selectTab(undefined);
+    setQuery('');
+  }
+
   useHiddenRecordToast('documents', {
     // No filter of one property's list can reveal a document that moved to another property.
     isListed: (document) => documents.includes(document) || !allDocuments.includes(document),
-    revealRecord: () => {
-      selectTab(undefined);
-      setQuery('');
-    },
+    revealRecord: clearFilters,
   });
 
   return {
@@ -74,5 +76,6 @@ export function useVault(propertyId?: string) {
     selectTab,
     query,
     setQuery,
+    clearFilters,
   };
 }

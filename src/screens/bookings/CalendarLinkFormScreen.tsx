@@ -13,7 +13,9 @@ import { useProperties } from '@/hooks/properties/useProperties';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function CalendarLinkFormScreen({ route }: ScreenProps<'CalendarLinkForm'>) {
-  const { form, updatePlatform, pasteLink, deleteLink } = useCalendarLinkForm(route.params?.draft);
+  const { form, confirmPlatform, updatePlatform, pasteLink, deleteLink } = useCalendarLinkForm(
+    route.params?.draft,
+  );
   const { control } = form;
   const properties = useProperties();
   const platform = useWatch({ control, name: 'platform' });
@@ -31,6 +33,7 @@ export function CalendarLinkFormScreen({ route }: ScreenProps<'CalendarLinkForm'
         label="Platform"
         options={toOptions(PLATFORM_LABELS)}
         hint={EXPORT_INSTRUCTIONS[platform]}
+        onEdit={confirmPlatform}
       />
       <SelectField
         control={control}

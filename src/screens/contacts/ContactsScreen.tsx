@@ -1,6 +1,5 @@
 import ContactRound from 'lucide-react-native/icons/contact-round';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenContent';
@@ -9,21 +8,29 @@ import { Button } from '@/components/ui/Button';
 import { ListCardSlice } from '@/components/ui/Card';
 import { ChipRow, ChoiceChips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatches } from '@/components/ui/NoMatches';
 import { AddButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useContactFilter } from '@/hooks/contacts/useContactFilter';
 import { useIsLoaded } from '@/hooks/records/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 
-function ContactsEmptyState({ hasContacts, onAdd }: { hasContacts: boolean; onAdd: () => void }) {
+function ContactsEmptyState({
+  hasContacts,
+  onShowAll,
+  onAdd,
+}: {
+  hasContacts: boolean;
+  onShowAll: () => void;
+  onAdd: () => void;
+}) {
   if (!useIsLoaded('contacts')) return <FirstLoad heights={[48, 260]} />;
   if (hasContacts)
     return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No contacts match"
+      <NoMatches
+        title="No matching contacts"
         message="Search by name, role, number or property."
+        onShowAll={onShowAll}
       />
     );
   return (
@@ -38,7 +45,7 @@ function ContactsEmptyState({ hasContacts, onAdd }: { hasContacts: boolean; onAd
 }
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
-  const { contacts, hasContacts, roleOptions, roleKey, selectRole, query, setQuery } =
+  const { contacts, hasContacts, roleOptions, roleKey, selectRole, query, setQuery, clearFilters } =
     useContactFilter();
   const openForm = (): void => navigation.navigate('ContactForm');
 
@@ -68,7 +75,9 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
             <ContactRow contact={item} />
           </ListCardSlice>
         )}
-        ListEmptyComponent={<ContactsEmptyState hasContacts={hasContacts} onAdd={openForm} />}
+        ListEmptyComponent={
+          <ContactsEmptyState hasContacts={hasContacts} onShowAll={clearFilters} onAdd={openForm} />
+        }
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { CashFlowCard } from '@/components/dashboard/CashFlowCard';
 import { DebtEquityCard } from '@/components/dashboard/DebtEquityCard';
 import { NeedsAttention } from '@/components/dashboard/NeedsAttention';
@@ -22,7 +23,9 @@ export function DashboardScreen() {
       title="Dashboard"
       actions={
         hasPortfolio && (
-          <OwnerFilter emptyLabel="All owners" value={ownerId} onChange={selectOwner} />
+          <View className="max-w-[48%] flex-row">
+            <OwnerFilter emptyLabel="All owners" value={ownerId} onChange={selectOwner} />
+          </View>
         )
       }
     >

@@ -3,6 +3,7 @@ import { DateField } from '@/components/forms/DateField';
 import { FormSheet } from '@/components/forms/FormScreen';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
+import { NoPropertiesNotice } from '@/components/properties/NoPropertiesNotice';
 import { Notice } from '@/components/ui/Notice';
 import { getMaxRecordDate } from '@/domain/dates/calendar';
 import { formatDate } from '@/domain/dates/formatDate';
@@ -28,7 +29,7 @@ function MoveInNotice({ moveIn }: { moveIn?: Inspection }) {
   );
 }
 
-export function InspectionFormScreen({ route, navigation }: ScreenProps<'InspectionForm'>) {
+export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>) {
   const { form, isNew, kind, propertyId, moveIn } = useInspectionForm(route.params?.draft);
   const properties = useProperties();
   const today = useToday();
@@ -41,13 +42,7 @@ export function InspectionFormScreen({ route, navigation }: ScreenProps<'Inspect
       editor={form}
       isNew={isNew}
     >
-      {properties.length === 0 && (
-        <Notice
-          tone="accent"
-          message="An inspection belongs to a property."
-          action={{ label: 'Add property', onPress: () => navigation.replace('PropertyForm') }}
-        />
-      )}
+      <NoPropertiesNotice />
       {isNew && (
         <>
           <SegmentedField

@@ -60,7 +60,7 @@ export function LearnScreen() {
         )}
         ListEmptyComponent={
           articles ? (
-            <LearnEmptyState isSearching={isSearching} />
+            <LearnEmptyState isSearching={isSearching} onShowAll={() => setSearchText('')} />
           ) : (
             <QueryFallback query={query} subject="the guides" />
           )

@@ -7,6 +7,7 @@ import { MonthlyFigures } from '@/components/properties/MonthlyFigures';
 import { OwnerHistory } from '@/components/properties/OwnerHistory';
 import { PropertyLinks } from '@/components/properties/PropertyLinks';
 import { PropertyValueCard } from '@/components/properties/PropertyValueCard';
+import { SaleFigures } from '@/components/properties/SaleFigures';
 import { IconButton } from '@/components/ui/IconButton';
 import { isHeld } from '@/domain/portfolio/figures';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,7 +29,11 @@ export function PropertyDetailScreen({ route, navigation }: ScreenProps<'Propert
           <ScreenScroll>
             <PropertyHero property={property} />
             <PropertyValueCard property={property} />
-            {isHeld(property) && <MonthlyFigures property={property} />}
+            {isHeld(property) ? (
+              <MonthlyFigures property={property} />
+            ) : (
+              <SaleFigures property={property} />
+            )}
             <PropertyLinks property={property} />
             <OwnerHistory property={property} />
           </ScreenScroll>

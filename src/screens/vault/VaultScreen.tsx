@@ -1,7 +1,6 @@
 import FolderCog from 'lucide-react-native/icons/folder-cog';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenContent';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCardSlice } from '@/components/ui/Card';
 import { Chip, ChipRow, ChoiceChips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NoMatches } from '@/components/ui/NoMatches';
 import { AddButton, IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { AddDocumentFlow } from '@/components/vault/AddDocumentFlow';
@@ -19,15 +19,22 @@ import { useWriteDisclosure } from '@/hooks/subscription/useWriteDisclosure';
 import { useVault } from '@/hooks/vault/useVault';
 import type { ScreenProps } from '@/navigation/routes';
 
-function VaultEmptyState({ isSearching, onAdd }: { isSearching: boolean; onAdd: () => void }) {
+function VaultEmptyState({
+  isSearching,
+  onShowAll,
+  onAdd,
+}: {
+  isSearching: boolean;
+  onShowAll: () => void;
+  onAdd: () => void;
+}) {
   if (!useIsLoaded('documents')) return <FirstLoad heights={[290]} />;
   if (isSearching)
     return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No documents match"
+      <NoMatches
+        title="No matching documents"
         message="Try another word, or another tab."
+        onShowAll={onShowAll}
       />
     );
   return (
@@ -43,7 +50,9 @@ function VaultEmptyState({ isSearching, onAdd }: { isSearching: boolean; onAdd: 
 
 export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
   const property = useRecord('properties', route.params?.propertyId);
-  const { documents, tabOptions, tabId, selectTab, query, setQuery } = useVault(property?.id);
+  const { documents, tabOptions, tabId, selectTab, query, setQuery, clearFilters } = useVault(
+    property?.id,
+  );
   const flow = useWriteDisclosure();
 
   return (
@@ -87,7 +96,9 @@ export function VaultScreen({ route, navigation }: ScreenProps<'Vault'>) {
             <DocumentRow document={item} />
           </ListCardSlice>
         )}
-        ListEmptyComponent={<VaultEmptyState isSearching={query !== ''} onAdd={flow.open} />}
+        ListEmptyComponent={
+          <VaultEmptyState isSearching={query !== ''} onShowAll={clearFilters} onAdd={flow.open} />
+        }
       />
       {flow.isOpen && (
         <AddDocumentFlow tabId={tabId} propertyId={property?.id} onClose={flow.close} />

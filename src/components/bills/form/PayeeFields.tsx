@@ -3,14 +3,17 @@ import { AmountField } from '@/components/forms/NumberFields';
 import { TextField } from '@/components/forms/TextField';
 import { AssignmentFields } from '@/components/ledger/AssignmentFields';
 import { CategoryField } from '@/components/ledger/CategoryField';
+import { NoPropertiesNotice } from '@/components/properties/NoPropertiesNotice';
 import { Card } from '@/components/ui/Card';
 import type { BillEditor } from '@/hooks/bills/useBillForm';
-import { useRecordsById } from '@/hooks/records/useRecords';
+import { useRecord } from '@/hooks/records/useRecords';
 
 export function PayeeFields({ form: { control, setValue }, draft }: BillEditor) {
-  const property = useRecordsById('properties').get(useWatch({ control, name: 'propertyId' }));
+  const [propertyId, currency] = useWatch({ control, name: ['propertyId', 'currency'] });
+  const property = useRecord('properties', propertyId);
   return (
     <Card>
+      <NoPropertiesNotice />
       <TextField
         control={control}
         name="payee"
@@ -22,16 +25,14 @@ export function PayeeFields({ form: { control, setValue }, draft }: BillEditor) 
         control={control}
         name="amount"
         label="Amount"
-        currency={(property ?? draft).currency}
+        currency={property?.currency ?? currency}
         isLast
       />
       <CategoryField control={control} name="category" label="Category" kind="expense" />
       <AssignmentFields
         control={control}
         initialOwnerId={draft.ownerId}
-        onOwnerCreated={(id) =>
-          setValue('ownerId', id, { shouldDirty: true, shouldValidate: true })
-        }
+        setOwnerId={(id) => setValue('ownerId', id, { shouldDirty: true, shouldValidate: true })}
       />
     </Card>
   );

@@ -1,14 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { ChipField, RadioField } from '@/components/forms/ChoiceFields';
 import { DateField } from '@/components/forms/DateField';
-import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
-import { NewOwnerButton } from '@/components/owners/NewOwnerButton';
+import { OwnerField } from '@/components/owners/OwnerField';
 import { Card } from '@/components/ui/Card';
-import { toOptions, toRecordOptions } from '@/domain/forms/fields';
+import { toOptions } from '@/domain/forms/fields';
 import { getPropertyTypeLabels } from '@/domain/portfolio/labels';
 import { useCountry } from '@/hooks/account/useProfile';
-import { useAssignableOwners } from '@/hooks/owners/useOwners';
 import type { PropertyEditor } from '@/hooks/properties/usePropertyForm';
 import { useToday } from '@/hooks/useToday';
 
@@ -32,7 +30,6 @@ export function IdentityFields({
 }: PropertyEditor) {
   const { vocabulary } = useCountry();
   const today = useToday();
-  const owners = useAssignableOwners(draft.ownerId);
   const [ownerId, ownerChange] = useWatch({ control, name: ['ownerId', 'ownerChange'] });
 
   return (
@@ -50,14 +47,11 @@ export function IdentityFields({
         label="Type"
         options={toOptions(getPropertyTypeLabels(vocabulary))}
       />
-      <SelectField
+      <OwnerField
         control={control}
         name="ownerId"
         label="Owner"
-        placeholder={owners.length > 0 ? 'Choose an owner' : 'Add an owner first'}
-        options={toRecordOptions(owners)}
-      />
-      <NewOwnerButton
+        initialOwnerId={draft.ownerId}
         onCreated={(id) => setValue('ownerId', id, { shouldDirty: true, shouldValidate: true })}
       />
       {storedProperty && ownerId !== draft.ownerId && (

@@ -5,13 +5,17 @@ import { AmountField } from '@/components/forms/NumberFields';
 import { Card, Divider } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { addMonths } from '@/domain/dates/calendar';
+import { getMonthName } from '@/domain/dates/formatDate';
 import { toOptions } from '@/domain/forms/fields';
 import { RENTAL_TYPE_LABELS } from '@/domain/portfolio/labels';
 import { useCountry } from '@/hooks/account/useProfile';
 import type { PropertyEditor } from '@/hooks/properties/usePropertyForm';
+import { useToday } from '@/hooks/useToday';
 
 export function RentalFields({ form: { control, getValues, resetField } }: PropertyEditor) {
   const { vocabulary } = useCountry();
+  const today = useToday();
   const [currency, rentalType] = useWatch({ control, name: ['currency', 'rentalType'] });
 
   // A hidden field must not keep text that fails validation.
@@ -55,7 +59,7 @@ export function RentalFields({ form: { control, getValues, resetField } }: Prope
           control={control}
           name="autoPostMonthly"
           label="Post to Accounting monthly"
-          hint="Adds the rent and costs on the 1st of each month."
+          hint={`Adds the rent and costs on the 1st of each month, next on 1 ${getMonthName(addMonths(today, 1))}.`}
         />
       </Card>
     </Section>

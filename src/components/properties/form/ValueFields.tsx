@@ -44,7 +44,7 @@ export function ValueFields(editor: PropertyEditor) {
           currency={currency}
         />
         {!isCurrencyFixed && (
-          <MoreOptions isInUse={currency !== profile.currency}>
+          <MoreOptions label="Another currency" isInUse={currency !== profile.currency}>
             <SelectField
               control={control}
               name="currency"
