@@ -1,7 +1,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, timedelta
 from typing import get_args
 
 from deedbook.imports.errors import AmbiguousFileError
@@ -12,6 +12,7 @@ DATE_ORDERS: tuple[DateOrder, ...] = get_args(DateOrder)
 MAX_DATE_LENGTH = 50
 # A two-digit year from this one on is in the 1900s.
 CENTURY_PIVOT = 69
+SERIAL_EPOCH = date(1899, 12, 30)
 
 # English and Afrikaans.
 MONTH_NAMES = [
@@ -77,6 +78,12 @@ def parse_date(text: str, order: DateOrder | None) -> date | None:
     if order == "month_first":
         return build_date(month=first, day=second, year=third)
     return build_date(day=first, month=second, year=third)
+
+
+def parse_serial_date(text: str) -> date | None:
+    """Reads the day count that a spreadsheet shows for a date cell that has lost its format."""
+    match = re.fullmatch(r"([2-5]\d{4})(?:[.,]\d+)?", text)
+    return SERIAL_EPOCH + timedelta(days=int(match[1])) if match else None
 
 
 def is_date(text: str) -> bool:

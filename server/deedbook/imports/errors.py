@@ -18,6 +18,11 @@ FileErrorType = Literal[
 class InvalidFileError(InvalidFieldError):
     def __init__(self, error_type: FileErrorType, message: str) -> None:
         super().__init__("file", error_type, message)
+        self._arguments = (error_type, message)
+
+    def __reduce__(self) -> tuple[type["InvalidFileError"], tuple[FileErrorType, str]]:
+        """Lets a worker process pickle the error."""
+        return InvalidFileError, self._arguments
 
 
 class NoRowsError(InvalidFileError):

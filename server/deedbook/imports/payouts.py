@@ -63,7 +63,7 @@ class PayoutReader:
         )
 
     def read_line(self, line: Line) -> PayoutBooking | PayoutAdjustment:
-        line_type = self._get_text(line, "type").lower().strip("().")
+        line_type = line.get_keyword(self.indexes["type"]).strip("().")
         if line_type == "payout":
             raise SkippedLineError("payout")
         if line_type in ("", "reservation"):
@@ -87,7 +87,7 @@ class PayoutReader:
                 for order in DATE_ORDERS
                 if (start := parse_date(self._get_text(line, "start"), order))
                 and (end := parse_date(self._get_text(line, "end"), order))
-                and str((end - start).days) == self._get_text(line, "nights")
+                and (end - start).days == self.table.parse_amount(self._get_text(line, "nights"))
             ]
             if len(orders) == 1:
                 return orders[0]
@@ -114,7 +114,7 @@ class PayoutReader:
         fees = [table.read_amount(line, index) for index in self.fee_indexes]
         fee = sum((abs(value) for value in fees if value), ZERO_AMOUNT)
         # A cancelled stay on which commission is due has earned a cancellation charge.
-        if not fee and re.match("cancel|no.?show", self._get_text(line, "status").lower()):
+        if not fee and re.match("cancel|no.?show", line.get_keyword(indexes["status"])):
             raise SkippedLineError("cancelled")
         start = table.read_date(line, indexes["start"])
         amount = self._read_amount(line)

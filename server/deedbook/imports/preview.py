@@ -15,12 +15,11 @@ from deedbook.imports.schemas import (
 from deedbook.imports.statements.layout import find_statement_header
 from deedbook.imports.statements.reader import read_statement
 from deedbook.imports.table import Table
-from deedbook.imports.xlsx_file import list_sheet_names, read_sheet_rows
+from deedbook.imports.xlsx_file import read_sheets
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # PDF, legacy or password-protected Excel, JPEG, PNG and OFX.
 UNSUPPORTED_SIGNATURES = (b"%PDF", b"\xd0\xcf\x11\xe0", b"\xff\xd8\xff", b"\x89PNG", b"OFXHEADER")
-MAX_SEARCHED_SHEET_COUNT = 5
 
 TableReader = Callable[[Table, ImportPreview], None]
 
@@ -51,10 +50,7 @@ def preview_lines(lines: Sequence[Line], mapping: ImportMapping) -> ImportPrevie
 
 def preview_workbook(content: bytes, mapping: ImportMapping) -> ImportPreview:
     """Reads mapping.sheet_name, or else the first sheet that has rows to import."""
-    sheet_names = list_sheet_names(content)
-    requested_names = [name for name in sheet_names if name == mapping.sheet_name]
-    for name in requested_names or sheet_names[:MAX_SEARCHED_SHEET_COUNT]:
-        lines = collect_lines(read_sheet_rows(content, name))
+    for name, lines, sheet_names in read_sheets(content, mapping.sheet_name):
         try:
             preview = preview_lines(lines, mapping.model_copy(update={"sheet_name": name}))
         except NoRowsError:

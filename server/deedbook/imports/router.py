@@ -1,16 +1,12 @@
-from threading import Lock
 from typing import Annotated
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Form, Response, UploadFile
 from pydantic import ValidationError
 
 from deedbook.auth.dependencies import SubscribedAccount
 from deedbook.errors import ContentTooLargeError, InvalidFieldError
-from deedbook.imports.preview import build_preview
 from deedbook.imports.schemas import MAX_IMPORT_BYTES, ImportMapping, ImportPreview
-
-# Parsing is CPU-bound, so parallel parses in one process would only add up their memory.
-parsing_lock = Lock()
+from deedbook.imports.worker import preview_file
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 
@@ -24,14 +20,14 @@ def parse_mapping(text: str) -> ImportMapping:
         raise InvalidFieldError("mapping", "invalid_mapping", message) from error
 
 
-@router.post("/preview")
-def preview_import(
+@router.post("/preview", response_model=ImportPreview)
+async def preview_import(
     file: UploadFile,
     account: SubscribedAccount,
     mapping: Annotated[str, Form(description="An ImportMapping as JSON.")] = "{}",
-) -> ImportPreview:
+) -> Response:
     """Reads a CSV or XLSX file and stores nothing."""
-    if file.size and file.size > MAX_IMPORT_BYTES:
-        raise ContentTooLargeError(f"size_bytes={file.size} exceeds max_bytes={MAX_IMPORT_BYTES}")
-    with parsing_lock:
-        return build_preview(file.file.read(), parse_mapping(mapping))
+    size_bytes = file.size or 0
+    if size_bytes > MAX_IMPORT_BYTES:
+        raise ContentTooLargeError(f"size_bytes={size_bytes} exceeds max_bytes={MAX_IMPORT_BYTES}")
+    return await preview_file(file, parse_mapping(mapping))

@@ -5,7 +5,7 @@ from statistics import mode
 from typing import TypeVar
 
 from deedbook.imports.amounts import detect_decimal_mark, find_currency, is_amount, parse_amount
-from deedbook.imports.dates import detect_date_order, parse_date
+from deedbook.imports.dates import detect_date_order, parse_date, parse_serial_date
 from deedbook.imports.errors import NoRowsError, SkippedLineError
 from deedbook.imports.headers import Header
 from deedbook.imports.lines import Line, check_row_count
@@ -79,7 +79,7 @@ class Table:
 
     def read_date(self, line: Line, index: int | None) -> date:
         text = line.get_cell(index)
-        value = parse_date(text, self.mapping.date_order)
+        value = parse_date(text, self.mapping.date_order) or parse_serial_date(text)
         if value is None:
             raise SkippedLineError("invalid_date" if text else "empty_date")
         return value
@@ -102,9 +102,9 @@ class Table:
         self, line: Line, index: int | None, *amount_indexes: int | None
     ) -> Currency | None:
         """Without a currency cell, looks at the amounts and at the names of their columns."""
-        if text := line.get_cell(index):
+        if text := line.get_keyword(index):
             currency = find_currency(text)
-            if currency is None and text not in ("R", "$"):
+            if currency is None and text not in ("r", "$"):
                 raise SkippedLineError("unsupported_currency")
             return currency
         sources = (line, self.header.line)

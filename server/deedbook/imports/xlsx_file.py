@@ -1,13 +1,21 @@
 import io
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
-from typing import Any
+from typing import Any, NamedTuple
 from zipfile import ZipFile
 
 from deedbook.imports.errors import InvalidFileError
+from deedbook.imports.lines import Line, collect_lines
 from deedbook.imports.schemas import MAX_UNPACKED_BYTES
 
 MAX_SHEET_ROW_COUNT = 1_048_576
+MAX_SEARCHED_SHEET_COUNT = 5
+
+
+class Sheet(NamedTuple):
+    name: str
+    lines: list[Line]
+    visible_sheet_names: list[str]
 
 
 def check_unpacked_size(content: bytes) -> None:
@@ -28,14 +36,12 @@ def format_number(value: float, number_format: str) -> str:
     return f"{value:.2f}" if round(value, 2) == round(value, 6) else f"{value:.6f}"
 
 
-def read_sheet_rows(content: bytes, sheet_name: str) -> Iterator[tuple[int, list[str]]]:
+def read_sheet_rows(sheet: Any) -> Iterator[tuple[int, list[str]]]:
     """Yields each row with its one-based number. A formula gives its stored result."""
-    with open_workbook(content) as workbook:
-        sheet = workbook[sheet_name]
-        # Some exporters declare a range of one cell.
-        sheet.reset_dimensions()
-        for number, row in enumerate(sheet.iter_rows(max_row=MAX_SHEET_ROW_COUNT), start=1):
-            yield number, [format_cell(cell) for cell in row]
+    # Some exporters declare a range of one cell.
+    sheet.reset_dimensions()
+    for number, row in enumerate(sheet.iter_rows(max_row=MAX_SHEET_ROW_COUNT), start=1):
+        yield number, [format_cell(cell) for cell in row]
 
 
 def format_cell(cell: Any) -> str:
@@ -44,9 +50,13 @@ def format_cell(cell: Any) -> str:
     return "" if cell.value is None else str(cell.value).removesuffix(" 00:00:00")
 
 
-def list_sheet_names(content: bytes) -> list[str]:
+def read_sheets(content: bytes, requested_name: str | None) -> Iterator[Sheet]:
+    """Yields the sheet called requested_name or, without one, the first visible sheets in turn."""
     with open_workbook(content) as workbook:
-        return [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        names = [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        requested_names = [name for name in names if name == requested_name]
+        for name in requested_names or names[:MAX_SEARCHED_SHEET_COUNT]:
+            yield Sheet(name, collect_lines(read_sheet_rows(workbook[name])), names)
 
 
 @contextmanager

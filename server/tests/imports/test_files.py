@@ -13,6 +13,7 @@ from tests.imports.support import (
     list_dates,
     preview_content,
     preview_csv,
+    read_fixture,
     save_workbook,
 )
 
@@ -26,6 +27,16 @@ def test_encodings_give_the_same_text(encoding, description):
     content = f"Date,Description,Amount\n2026-11-02,{description},-5\n".encode(encoding)
 
     assert preview_content(content).rows[0].description == description
+
+
+def test_utf8_minus_sign_is_not_read_as_windows_1252():
+    content = read_fixture("starling_overlap.1.csv").replace(b"-", "\u2212".encode())
+
+    assert list_amounts(preview_content(content)) == ["600.00", "-45.00", "-45.00"]
+
+
+def test_serial_number_in_the_date_column_is_a_date():
+    assert list_dates(preview_csv(",".join(HEADER), "46328,RENT,900")) == ["2026-11-02"]
 
 
 @pytest.mark.parametrize("delimiter", [";", "\t", "|"])

@@ -43,7 +43,7 @@ class Entry:
 
     @property
     def total(self) -> Decimal:
-        return self.row.amount + self.fee
+        return self.row.amount + self.fee if self.fee else self.row.amount
 
 
 def detect_outflow_sign(table: Table, columns: StatementColumns) -> int:
@@ -108,7 +108,7 @@ class EntryReader:
         return text or next(filter(None, map(line.get_cell, self.text_indexes)), "")
 
     def _check_status(self, line: Line, description: str) -> None:
-        status = line.get_cell(self.columns.status)
+        status = line.get_keyword(self.columns.status)
         if CANCELLED_STATUS_PATTERN.match(status):
             raise SkippedLineError("cancelled")
         is_marked_pending = not self._is_ledger and PENDING_DESCRIPTION_PATTERN.search(description)
@@ -127,7 +127,7 @@ class EntryReader:
         amount = self.table.read_amount(line, amount_index)
         if not amount or self.columns.direction is None:
             return amount
-        direction = DIRECTION_PATTERN.fullmatch(line.get_cell(self.columns.direction))
+        direction = DIRECTION_PATTERN.fullmatch(line.get_keyword(self.columns.direction))
         if direction is None:
             raise SkippedLineError("unknown_direction")
         if direction["out"]:

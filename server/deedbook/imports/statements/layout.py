@@ -48,13 +48,15 @@ def find_direction_column(table: Table, amount_index: int) -> int | None:
     """Finds a column of words such as DR and CR, unless the amounts carry their own signs."""
     lines = table.lines[:SAMPLE_LINE_COUNT]
     for index in range(max(len(line.cells) for line in lines)):
-        word_count = sum(bool(DIRECTION_PATTERN.fullmatch(line.get_cell(index))) for line in lines)
+        word_count = sum(
+            bool(DIRECTION_PATTERN.fullmatch(line.get_keyword(index))) for line in lines
+        )
         if word_count <= len(lines) / 2:
             continue
         outflows = [
             line
             for line in table.lines
-            if (match := DIRECTION_PATTERN.fullmatch(line.get_cell(index))) and match["out"]
+            if (match := DIRECTION_PATTERN.fullmatch(line.get_keyword(index))) and match["out"]
         ]
         is_signed = count_negative_amounts(outflows, amount_index) > len(outflows) / 2
         return None if is_signed else index
@@ -87,7 +89,8 @@ def join_split_descriptions(table: Table, columns: StatementColumns) -> None:
     last_index = len(table.header.names) - 1
     if last_index not in columns.description:
         return
-    for index, (number, cells) in enumerate(table.lines):
+    for index, line in enumerate(table.lines):
+        cells = line.cells
         if any(cells[last_index + 1 :]) and not is_amount(cells[last_index]):
             description = ", ".join(filter(None, cells[last_index:]))
-            table.lines[index] = Line(number, (*cells[:last_index], description))
+            table.lines[index] = Line(line.number, (*cells[:last_index], description))
