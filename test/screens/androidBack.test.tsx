@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { buildOwner, buildProperty } from '@test/support/builders';
+import { buildOwner, buildProperty, buildTransaction } from '@test/support/builders';
 import { MemoryServer } from '@test/support/memoryServer';
 import {
   chooseRadio,
@@ -18,9 +18,11 @@ const pressBack = () => runAction(() => DeviceEventEmitter.emit('hardwareBackPre
 
 async function openExpenseForm() {
   const owner = buildOwner();
+  const property = buildProperty({ ownerId: owner.id });
   const server = new MemoryServer({
     owners: [owner],
-    properties: [buildProperty({ ownerId: owner.id })],
+    properties: [property],
+    transactions: [buildTransaction(property)],
   });
   const phone = await renderApp(server);
   await openTab('Accounting');
