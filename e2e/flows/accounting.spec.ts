@@ -135,11 +135,11 @@ test('confirmed bond interest lowers the net', async ({ page }) => {
   await chooseRadio(page, 'Tax year');
   await pressButton(page, 'Previous tax year');
 
-  await pressButton(page, 'Add interest');
+  await pressButton(page, 'Add it');
   await pressButton(page, 'Save interest');
 
   await expect(getStat(page, 'Net')).toContainText('38,000');
-  await expect(getText(page, 'Add interest')).toBeHidden();
+  await expect(getText(page, 'Add it')).toBeHidden();
 });
 
 test('a new bill is marked paid, and Undo removes the expense', async ({ page }) => {

@@ -213,7 +213,7 @@ test('May: Transactions states the amounts by which it differs from Tax year', a
     Expenses: 'R 51,450', // 2 × 4,000 + 40,000 + 3,450.25
     Net: '+R 18,550',
   });
-  await expect(getText(page, 'R 18,000 in and R 40,000 out not counted for tax')).toBeVisible();
+  await expect(getText(page, 'Not counted for tax: R 18,000 in, R 40,000 out')).toBeVisible();
   await chooseRadio(page, 'Tax year');
   await expect(getText(page, 'on R 40,550 profit')).toBeVisible(); // 18,550 − 18,000 + 40,000
 });
@@ -322,7 +322,7 @@ test('December: a renewal posts the missed months', async () => {
 test("Year end: bond interest lowers the trust's estimate", async () => {
   await reopenAppOn('2026-03-02');
   await openLastTaxYear();
-  await pressButton(page, 'Add interest');
+  await pressButton(page, 'Add it');
   await pressButton(page, 'Save interest');
   await pressButton(page, /^Trust A/);
 

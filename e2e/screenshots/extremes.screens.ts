@@ -113,7 +113,7 @@ test('accounting', async ({ page }) => {
   await captureScreen(page, 'extreme-bookings', 1400);
   await chooseRadio(page, 'Tax year');
   await captureScreen(page, 'extreme-tax-year', 1400);
-  await pressButton(page, 'Add interest');
+  await pressButton(page, 'Add it');
   await captureScreen(page, 'extreme-bond-interest');
 });
 

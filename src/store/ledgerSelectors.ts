@@ -1,5 +1,5 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { isBuiltInCategory } from '@/domain/ledger/categories';
+import { getTaxTreatment, isBuiltInCategory } from '@/domain/ledger/categories';
 import type { TransactionsByMonth } from '@/domain/ledger/ledger';
 import { getOwnerIdOn, type Ownership } from '@/domain/portfolio/ownership';
 import type { Currency, Property, Transaction, TransactionKind } from '@/lib/api/types';
@@ -53,6 +53,25 @@ export function selectTransactionsByMonth(state: RootState): TransactionsByMonth
     state.records.monthIndex.transactionsByMonth,
     getOwnerships(selectRecordsById(state, 'properties')),
   );
+}
+
+const listNonOperating = weakMapMemoize((transactions: readonly Transaction[]): Transaction[] =>
+  transactions.filter(({ category }) => getTaxTreatment(category) !== 'operating'),
+);
+
+const filterNonOperating = lruMemoize(
+  (transactionsByMonth: TransactionsByMonth): TransactionsByMonth =>
+    new Map(
+      [...transactionsByMonth].map(([month, transactions]) => [
+        month,
+        listNonOperating(transactions),
+      ]),
+    ),
+);
+
+/** Returns the capital and excluded rows, which the tax estimate leaves out. */
+export function selectNonOperatingByMonth(state: RootState): TransactionsByMonth {
+  return filterNonOperating(selectTransactionsByMonth(state));
 }
 
 const listMonthCurrencies = weakMapMemoize((transactions: readonly Transaction[]): Currency[] => [

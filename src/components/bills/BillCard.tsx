@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { getCategoryIcon } from '@/components/ledger/categoryIcons';
 import { PendingLabel } from '@/components/sync/PendingLabel';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import {
   describeDueStatus,
@@ -47,29 +46,22 @@ export function BillCard({ dueBill, onShowDetails, onMarkPaid }: BillCardProps) 
 
   return (
     <Card>
-      <Pressable
-        role="button"
-        onPress={() => navigate('BillForm', { draft: bill })}
-        className="min-h-11 flex-row items-center gap-3 active:opacity-60"
-      >
-        <IconTile icon={getCategoryIcon(bill.category)} tone="neutral" />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="bodyMedium" numberOfLines={1} className="min-w-[40%] flex-1">
-              {bill.payee}
-            </Text>
+      <View className="-my-3">
+        <AmountRow
+          icon={getCategoryIcon(bill.category)}
+          tone="neutral"
+          title={bill.payee}
+          detail={joinDetails(FREQUENCY_LABELS[bill.frequency], (property ?? owner)?.name)}
+          amount={
             <Figure color={isPaused ? 'muted' : 'foreground'}>
               {formatMoney(toCents(bill.amount), currency, { showCents: true })}
             </Figure>
-          </View>
-          <View className="flex-row items-center gap-2">
-            <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
-              {joinDetails(FREQUENCY_LABELS[bill.frequency], (property ?? owner)?.name)}
-            </Text>
-            {isPending && <PendingLabel />}
-          </View>
-        </View>
-      </Pressable>
+          }
+          onPress={() => navigate('BillForm', { draft: bill })}
+        >
+          {isPending && <PendingLabel />}
+        </AmountRow>
+      </View>
       <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2">
         <Badge
           label={describeDueStatus(dueBill, today)}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { PendingLabel } from '@/components/sync/PendingLabel';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Badge } from '@/components/ui/Badge';
 import { Figure } from '@/components/ui/Figure';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatStayDates, PLATFORM_LABELS, STATUS_LABELS } from '@/domain/bookings/labels';
 import { toCents } from '@/domain/money/cents';
@@ -22,6 +21,15 @@ interface BookingRowProps {
   isOverlapping: boolean;
 }
 
+function BookingAmount({
+  booking: { status, amount },
+  currency,
+}: Omit<BookingRowProps, 'isOverlapping'>) {
+  if (status !== 'confirmed') return <Badge label={STATUS_LABELS[status]} />;
+  if (amount === null) return <Badge tone="accent" label="No amount" />;
+  return <Figure>{formatMoney(toCents(amount), currency, { showCents: true })}</Figure>;
+}
+
 export const BookingRow = memo(function BookingRow({
   booking,
   currency,
@@ -33,29 +41,20 @@ export const BookingRow = memo(function BookingRow({
   const isConfirmed = booking.status === 'confirmed';
 
   return (
-    <ListRow
+    <AmountRow
       icon={isConfirmed ? BedDouble : CalendarOff}
       tone={isConfirmed ? 'primary' : 'neutral'}
       title={formatStayDates(booking, today)}
       detail={joinDetails(PLATFORM_LABELS[booking.platform], formatCount(booking.nights, 'night'))}
       onPress={() => navigate('BookingForm', { draft: booking })}
-      trailing={
-        <View className="items-end">
-          {!isConfirmed && <Badge label={STATUS_LABELS[booking.status]} />}
-          {isConfirmed &&
-            (booking.amount === null ? (
-              <Badge tone="accent" label="No amount" />
-            ) : (
-              <Figure>{formatMoney(toCents(booking.amount), currency, { showCents: true })}</Figure>
-            ))}
-          {isOverlapping && (
-            <Text variant="label" color="negative">
-              Overlaps a stay
-            </Text>
-          )}
-          {isPending && <PendingLabel />}
-        </View>
-      }
-    />
+      amount={<BookingAmount booking={booking} currency={currency} />}
+    >
+      {isOverlapping && (
+        <Text variant="label" color="negative">
+          Overlaps a stay
+        </Text>
+      )}
+      {isPending && <PendingLabel />}
+    </AmountRow>
   );
 });

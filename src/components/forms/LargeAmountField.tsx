@@ -31,7 +31,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
 
   return (
     <View className="items-center">
-      <View className="max-w-full flex-row items-center gap-1.5 pl-6">
+      <View className="-mr-6 max-w-full flex-row items-center gap-1.5">
         <Text variant="display" color="muted" allowFontScaling={false}>
           {CURRENCIES[currency].prefix.trim()}
         </Text>

@@ -56,7 +56,7 @@ export const LedgerSummaryCard = memo(function LedgerSummaryCard({
         <Text variant="caption" color="muted">
           {joinDetails(formatDateRange(range), formatCount(ledger.transactionCount, 'transaction'))}
         </Text>
-        <UntaxedNote ledger={ledger} currency={currency} />
+        <UntaxedNote filter={filter} />
       </View>
     </Card>
   );

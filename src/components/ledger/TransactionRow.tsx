@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PendingLabel } from '@/components/sync/PendingLabel';
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatDayAndMonth } from '@/domain/dates/formatDate';
 import { getCategoryLabel } from '@/domain/ledger/categories';
@@ -48,45 +48,33 @@ export const TransactionRow = memo(function TransactionRow({
   }
 
   return (
-    <Pressable
-      role="button"
+    <AmountRow
+      icon={getCategoryIcon(category)}
+      tone={isIncome ? 'positive' : 'neutral'}
+      title={title}
+      detail={joinDetails(
+        isToday ? 'Today' : formatDayAndMonth(date),
+        (property ?? owner)?.name,
+        !booking && note,
+      )}
+      amount={
+        <Figure color={isIncome ? 'positive' : 'foreground'}>
+          {formatMoney(getSignedCents(transaction), currency, { showCents: true, showPlus: true })}
+        </Figure>
+      }
       onPress={openForm}
-      className="flex-row items-center gap-3 py-3 active:opacity-60"
     >
-      <IconTile icon={getCategoryIcon(category)} tone={isIncome ? 'positive' : 'neutral'} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="bodyMedium" numberOfLines={1} className="min-w-[40%] flex-1">
-            {title}
-          </Text>
-          <Figure color={isIncome ? 'positive' : 'foreground'}>
-            {formatMoney(getSignedCents(transaction), currency, {
-              showCents: true,
-              showPlus: true,
-            })}
-          </Figure>
+      {transaction.receiptMediaId !== null && (
+        <View role="img" aria-label="Has a receipt">
+          <Icon icon={Paperclip} color="muted" size={14} />
         </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
-            {joinDetails(
-              isToday ? 'Today' : formatDayAndMonth(date),
-              (property ?? owner)?.name,
-              !booking && note,
-            )}
-          </Text>
-          {transaction.receiptMediaId !== null && (
-            <View role="img" aria-label="Has a receipt">
-              <Icon icon={Paperclip} color="muted" size={14} />
-            </View>
-          )}
-          {isPending && <PendingLabel />}
-          {!isPending && source !== 'manual' && (
-            <Text variant="label" color="muted">
-              {SOURCE_LABELS[source]}
-            </Text>
-          )}
-        </View>
-      </View>
-    </Pressable>
+      )}
+      {isPending && <PendingLabel />}
+      {!isPending && source !== 'manual' && (
+        <Text variant="label" color="muted">
+          {SOURCE_LABELS[source]}
+        </Text>
+      )}
+    </AmountRow>
   );
 });

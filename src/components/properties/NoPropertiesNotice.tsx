@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Notice } from '@/components/ui/Notice';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useIsLoaded, useRecords } from '@/hooks/records/useRecords';
 
 /** For a form with a property field. Renders nothing once the account has a property. */
 export function NoPropertiesNotice() {
   const navigation = useNavigation();
-  if (useRecords('properties').length > 0) return null;
+  const isLoaded = useIsLoaded('properties');
+  const properties = useRecords('properties');
+  if (!isLoaded || properties.length > 0) return null;
   return (
     <Notice
       tone="accent"

@@ -8,10 +8,10 @@ import { formatMoney } from '@/domain/money/formatMoney';
 import { calculateSaleResult } from '@/domain/portfolio/sale';
 import { useAppSelector, useIsLoaded } from '@/hooks/records/useRecords';
 import type { Property } from '@/lib/api/types';
-import { selectTransactionsByMonth } from '@/store/ledgerSelectors';
+import { selectNonOperatingByMonth } from '@/store/ledgerSelectors';
 
 export function SaleFigures({ property }: { property: Property }) {
-  const transactionsByMonth = useAppSelector(selectTransactionsByMonth);
+  const transactionsByMonth = useAppSelector(selectNonOperatingByMonth);
   const isLoaded = useIsLoaded('transactions');
   const result = useMemo(
     () => calculateSaleResult(property, transactionsByMonth),

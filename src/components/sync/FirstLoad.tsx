@@ -4,11 +4,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAppSelector } from '@/hooks/records/useRecords';
 import { useIsOnline, useManualSync, useSyncFailure } from '@/hooks/sync/useSyncStatus';
+import { SERVER_ERROR_MESSAGE } from '@/lib/api/errors';
 import type { SyncFailure } from '@/store/syncSlice';
 
 const CAUSES: Record<SyncFailure, string> = {
   network: 'This phone needs a connection the first time. Check yours and try again.',
-  server: 'Deedbook is having trouble. Try again in a moment.',
+  server: SERVER_ERROR_MESSAGE,
   storage: 'This phone’s storage isn’t working. Free up some space and try again.',
 };
 

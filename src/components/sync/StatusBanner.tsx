@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/text';
+import { useIsLoaded } from '@/hooks/records/useRecords';
 import { useAccessNotice } from '@/hooks/subscription/useAccessNotice';
 import {
   SYNC_FAILURE_MESSAGES,
@@ -17,6 +18,7 @@ function useStatusNotice(): NoticeProps | null {
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
   const failure = useSyncFailure();
+  const isLoaded = useIsLoaded('properties');
   const rejectedCount = useRejectedCount();
   const { refreshRecords } = useManualSync();
   const accessNotice = useAccessNotice();
@@ -31,7 +33,8 @@ function useStatusNotice(): NoticeProps | null {
   }
   if (!isOnline)
     return { icon: CloudOff, message: 'You’re offline. Changes are saved on this phone.' };
-  if (failure) {
+  // Until the records have loaded, FirstLoad shows the failure.
+  if (failure && isLoaded) {
     return {
       tone: failure === 'storage' ? 'negative' : 'neutral',
       icon: CloudOff,

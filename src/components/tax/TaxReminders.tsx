@@ -4,7 +4,6 @@ import Percent from 'lucide-react-native/icons/percent';
 import { View } from 'react-native';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import type { OwnerSummary } from '@/domain/tax/ownerSummary';
-import { capitalizeText, formatCount } from '@/domain/text';
 import { useCountry } from '@/hooks/account/useProfile';
 import { useMissingInterest } from '@/hooks/tax/useTaxSummaries';
 
@@ -41,25 +40,17 @@ export function InterestReminder({
   const missingInterest = useMissingInterest(summary);
   if (missingInterest.length === 0) return null;
 
-  const prefix = `${capitalizeText(vocabulary.bond)} interest is missing for`;
-  if (missingInterest.length > 1)
-    return (
-      <Reminder
-        icon={Landmark}
-        message={`${prefix} ${missingInterest.length} properties`}
-        action={{ label: 'Review', onPress: onReview }}
-      />
-    );
-
   const [{ property, months }] = missingInterest;
+  const openForm = (): void => navigate('BondInterestForm', { propertyId: property.id, months });
   return (
     <Reminder
       icon={Landmark}
-      message={`${prefix} ${formatCount(months.length, 'month')}`}
-      action={{
-        label: 'Add interest',
-        onPress: () => navigate('BondInterestForm', { propertyId: property.id, months }),
-      }}
+      message={`Some ${vocabulary.bond} interest is missing`}
+      action={
+        missingInterest.length === 1
+          ? { label: 'Add it', onPress: openForm }
+          : { label: 'Review', onPress: onReview }
+      }
     />
   );
 }

@@ -13,7 +13,7 @@ export function Section({ title, badge, action, children }: SectionProps) {
   return (
     <View>
       <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="heading" role="heading" className="shrink">
+        <Text variant="heading" role="heading" className="shrink py-2">
           {title}
         </Text>
         {badge}

@@ -27,6 +27,7 @@ export function Skeleton({ heights }: { heights: number[] }) {
           >
             <View className="h-3 w-1/3 rounded-full bg-border" />
             <View className="h-4 w-3/5 rounded-full bg-border" />
+            <View className="flex-1 rounded-xl bg-inset" />
           </View>
         ))}
       </View>

@@ -2,7 +2,6 @@ import { sumBy } from '@/domain/arrays';
 import { getMonth, type DateRange, type IsoMonth } from '@/domain/dates/calendar';
 import { toCents } from '@/domain/money/cents';
 import type { Currency, Transaction, TransactionKind } from '@/lib/api/types';
-import { getTaxTreatment } from './categories';
 
 /** Months and the transactions within each are in descending date order. */
 export type TransactionsByMonth = ReadonlyMap<IsoMonth, readonly Transaction[]>;
@@ -85,15 +84,6 @@ export function filterLedger(
     expenseCents: sumBy(months, ({ expenseCents }) => expenseCents),
     netCents: sumBy(months, ({ netCents }) => netCents),
   };
-}
-
-/** Totals the capital and excluded rows, which the tax estimate leaves out. */
-export function calculateNonOperatingTotals({ months }: Ledger): Totals {
-  return calculateTotals(
-    months.flatMap(({ transactions }) =>
-      transactions.filter(({ category }) => getTaxTreatment(category) !== 'operating'),
-    ),
-  );
 }
 
 export function countTransactions(

@@ -1,5 +1,7 @@
 import { isAxiosError } from 'axios';
 
+export const SERVER_ERROR_MESSAGE = 'Deedbook is having trouble. Try again in a moment.';
+
 /** Returns undefined if error is not an HTTP response. */
 export function getResponseStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
@@ -21,5 +23,6 @@ export function describeRequestError(error: unknown): string {
     return 'We couldn’t reach Deedbook. Check your connection and try again.';
   if (getResponseStatus(error) === 429)
     return 'That was a lot at once. Wait a moment and try again.';
+  if ((getResponseStatus(error) ?? 0) >= 500) return SERVER_ERROR_MESSAGE;
   return 'Something went wrong. Please try again.';
 }

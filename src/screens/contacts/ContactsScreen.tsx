@@ -24,7 +24,7 @@ function ContactsEmptyState({
   onShowAll: () => void;
   onAdd: () => void;
 }) {
-  if (!useIsLoaded('contacts')) return <FirstLoad heights={[48, 260]} />;
+  if (!useIsLoaded('contacts')) return <FirstLoad heights={[290]} />;
   if (hasContacts)
     return (
       <NoMatches

@@ -28,7 +28,10 @@ export function LearnScreen() {
   }, [articles, kind, latestBrief, searchText]);
 
   return (
-    <OnlineScreen title="Learn" offlineMessage="Showing saved reading.">
+    <OnlineScreen
+      title="Learn"
+      offlineMessage={articles ? 'Showing saved reading.' : 'Nothing is saved here yet.'}
+    >
       <ScreenList
         data={rows}
         keyExtractor={({ id }) => id}
