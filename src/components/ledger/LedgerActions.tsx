@@ -9,7 +9,7 @@ import { ExportSheet } from './ExportSheet';
 /** The header buttons of a transaction list. A new transaction starts from the list's filters. */
 export function LedgerActions(state: LedgerState) {
   const { hasTransactions, isLoaded, ledger, query, setQuery } = state;
-  const { propertyId, category, kind = 'expense' } = state.selection;
+  const { propertyId, kind = 'expense' } = state.selection;
   const { navigate } = useNavigation();
   const exportSheet = useDisclosure();
 
@@ -29,9 +29,7 @@ export function LedgerActions(state: LedgerState) {
       <AddButton
         label="Add transaction"
         onPress={() =>
-          navigate('TransactionForm', {
-            draft: { kind, ...(propertyId && { propertyId }), ...(category && { category }) },
-          })
+          navigate('TransactionForm', { draft: propertyId ? { kind, propertyId } : { kind } })
         }
       />
       {exportSheet.isOpen && <ExportSheet state={state} onClose={exportSheet.close} />}

@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { ImportStatementNotice } from '@/components/imports/ImportLinks';
 import { ScreenList } from '@/components/layout/ScreenContent';
 import { ListCardSlice } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -40,8 +39,8 @@ function MonthHeader({
   );
 }
 
-/** The filters, the summary and the transactions by month. */
-export function LedgerList(state: LedgerState) {
+/** The filters, the summary, children and the transactions by month. */
+export function LedgerList({ children, ...state }: PropsWithChildren<LedgerState>) {
   const { ledger, filter, isLoaded, hasTransactions } = state;
   const today = useToday();
   const items = useMemo(() => (isLoaded ? listLedgerItems(ledger) : []), [isLoaded, ledger]);
@@ -56,7 +55,7 @@ export function LedgerList(state: LedgerState) {
             <>
               {!filter.propertyId && <CurrencySwitch />}
               <LedgerSummaryCard ledger={ledger} filter={filter} />
-              {state.query === null && <ImportStatementNotice />}
+              {children}
             </>
           )
         }

@@ -1,3 +1,4 @@
+import { ImportStatementNotice } from '@/components/imports/ImportLinks';
 import { AccountingFrame } from '@/components/ledger/AccountingFrame';
 import { LedgerActions } from '@/components/ledger/LedgerActions';
 import { LedgerList } from '@/components/ledger/LedgerList';
@@ -8,7 +9,9 @@ export function TransactionsView({ filters }: { filters: Filters<LedgerSelection
   const ledgerState = useLedger(filters);
   return (
     <AccountingFrame view="transactions" actions={<LedgerActions {...ledgerState} />}>
-      <LedgerList {...ledgerState} />
+      <LedgerList {...ledgerState}>
+        {ledgerState.query === null && <ImportStatementNotice />}
+      </LedgerList>
     </AccountingFrame>
   );
 }

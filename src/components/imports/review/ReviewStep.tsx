@@ -32,7 +32,12 @@ export function ReviewStep({ fileName, state, onOpenColumns, onImport }: ReviewS
     <Screen title="Review" isModal actions={hasItems && query === null && searchButton}>
       {query !== null && (
         <View className="px-4 pb-3">
-          <SearchField label="Search rows" onSearch={setQuery} onClose={() => setQuery(null)} />
+          <SearchField
+            label="Search rows"
+            query={query}
+            onSearch={setQuery}
+            onClose={() => setQuery(null)}
+          />
         </View>
       )}
       <ScreenList
