@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { revokeTokens } from '@/lib/api/auth';
 import { createAuthenticatedClient, createPublicClient } from '@/lib/api/client';
 import { serverApi } from '@/lib/api/serverApi';
-import { getAccountId, TokenSession } from '@/lib/api/tokenSession';
+import { getAccountId, TokenSession, type RefreshRefusal } from '@/lib/api/tokenSession';
 import type { TokenPair } from '@/lib/api/types';
 import type { SyncServices } from '@/lib/services/types';
 import { createStore, type AppStore } from '@/store/store';
@@ -31,7 +31,7 @@ export interface Account {
 export function openAccount(
   services: SyncServices,
   tokens: TokenPair,
-  onRefreshRefused: () => void,
+  onRefreshRefused: (refusal: RefreshRefusal) => void,
 ): Account {
   const { network, tokenStorage, keyValueStorage, clock } = services;
   const id = getAccountId(tokens);

@@ -78,6 +78,29 @@ describe('a refused refresh at launch', () => {
   });
 });
 
+describe('after another phone has deleted the account', () => {
+  let phone: TestPhone;
+  let filePath: string;
+
+  beforeEach(async () => {
+    const server = new MemoryServer();
+    phone = await renderApp(server);
+    filePath = `media/${server.profile.userId}/lease`;
+    await phone.fileStore.saveBytes(new Uint8Array(1), filePath);
+    server.isAccountDeleted = true;
+    await runAction(() => phone.setOnline(true));
+    await screen.findByText('Continue with Google');
+  });
+
+  it('removes the records', () => {
+    expect([...phone.storage.values.keys()]).toEqual([]);
+  });
+
+  it('removes the files', async () => {
+    expect(await phone.fileStore.findUri(filePath)).toBeNull();
+  });
+});
+
 it('recovers from a failed first download on Retry', async () => {
   const server = new MemoryServer();
   server.failureStatus = 503;

@@ -20,6 +20,7 @@ export class MemoryServer {
   /** The next request is applied, and its response is lost. */
   dropsNextResponse = false;
   isRefreshRevoked = false;
+  isAccountDeleted = false;
   validateRecord: (record: SyncedRecord) => FieldError[] = () => [];
 
   profile: Profile;
@@ -86,6 +87,7 @@ export class MemoryServer {
     const request = `${config.method?.toUpperCase()} ${config.url}`;
     this.requests.push(request);
     if (this.failureStatus) return [this.failureStatus];
+    if (this.isAccountDeleted) return [401, { detail: 'account_deleted' }];
     if (request === 'POST /auth/refresh' && this.isRefreshRevoked) return [401];
     if (request.startsWith('POST /auth/')) return [200, this.issueTokens()];
     if (!this.accessTokens.has(String(config.headers.Authorization))) return [401];

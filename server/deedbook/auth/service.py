@@ -8,9 +8,10 @@ from deedbook.accounts.models import Account
 from deedbook.accounts.schemas import MAX_DISPLAY_NAME_LENGTH
 from deedbook.auth.identity import Identity
 from deedbook.auth.models import AuthSession
-from deedbook.auth.tokens import decode_session_id
+from deedbook.auth.tokens import TokenClaims, decode_token
 from deedbook.errors import UnauthorizedError
 from deedbook.services import Services
+from deedbook.sync.cursor import read_epoch
 
 DEFAULT_DISPLAY_NAME = "Investor"
 
@@ -37,10 +38,15 @@ def upsert_account(session: Session, identity: Identity, services: Services) -> 
 
 def authenticate_token(access_token: str, services: Services) -> Account:
     """Returns a detached snapshot of the token's account. Use lock_account to change it."""
-    session_id = decode_session_id(access_token, "access", services.settings)
+    session_id = decode_token(access_token, "access", services.settings).session_id
     with services.database.begin() as session:
         query = select(Account).join(AuthSession).where(AuthSession.id == session_id)
         account = session.scalar(query)
     if account is None:
         raise UnauthorizedError("The access token is revoked")
     return account
+
+
+def is_account_deleted(session: Session, claims: TokenClaims) -> bool:
+    """False in another epoch, because a restored or empty database also lacks live accounts."""
+    return claims.epoch == read_epoch(session) and session.get(Account, claims.account_id) is None

@@ -1,5 +1,5 @@
 from datetime import UTC, datetime, timedelta
-from typing import Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 import jwt
@@ -14,11 +14,18 @@ TokenKind = Literal["access", "refresh"]
 ALGORITHM = "HS256"
 
 
+class TokenClaims(NamedTuple):
+    account_id: UUID
+    session_id: UUID
+    # The sync epoch of the database that issued the token.
+    epoch: UUID
+
+
 def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
-def issue_tokens(auth_session: AuthSession, settings: Settings) -> TokenPair:
+def issue_tokens(auth_session: AuthSession, epoch: UUID, settings: Settings) -> TokenPair:
     # PyJWT checks `exp` against the system time, so tokens are issued in system time too.
     now = datetime.now(UTC)
 
@@ -26,6 +33,7 @@ def issue_tokens(auth_session: AuthSession, settings: Settings) -> TokenPair:
         claims = {
             "sub": str(auth_session.user_id),
             "sid": str(auth_session.id),
+            "epoch": str(epoch),
             "aud": kind,
             "iat": now,
             "exp": now + lifetime,
@@ -40,7 +48,7 @@ def issue_tokens(auth_session: AuthSession, settings: Settings) -> TokenPair:
     )
 
 
-def decode_session_id(token: str, kind: TokenKind, settings: Settings) -> UUID:
+def decode_token(token: str, kind: TokenKind, settings: Settings) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
@@ -48,8 +56,8 @@ def decode_session_id(token: str, kind: TokenKind, settings: Settings) -> UUID:
             [ALGORITHM],
             audience=kind,
             # The clock of the server that issued the token may be ahead of this one.
-            options={"verify_iat": False},
+            options={"verify_iat": False, "require": ["epoch"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"The {kind} token is invalid or expired") from error
-    return UUID(claims["sid"])
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), UUID(claims["epoch"]))

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from deedbook.errors import ConflictError
@@ -24,6 +24,10 @@ def parse_cursor(cursor: str, epoch: UUID, account_revision: int) -> int:
     if cursor_epoch != epoch.hex or int(cursor_revision) > account_revision:
         raise ConflictError(f"since={cursor} belongs to another epoch; pull with since=0")
     return int(cursor_revision)
+
+
+def read_epoch(session: Session) -> UUID:
+    return session.scalars(select(SyncEpoch.id)).one()
 
 
 def advance_epoch(session: Session) -> None:

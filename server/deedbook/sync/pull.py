@@ -25,8 +25,8 @@ from deedbook.accounts.schemas import Profile
 from deedbook.accounts.service import build_profile
 from deedbook.schemas import ApiModel
 from deedbook.services import Services
-from deedbook.sync.cursor import format_cursor, parse_cursor
-from deedbook.sync.models import SyncedRow, SyncEpoch
+from deedbook.sync.cursor import format_cursor, parse_cursor, read_epoch
+from deedbook.sync.models import SyncedRow
 from deedbook.sync.registry import COLLECTIONS
 
 PAGE_SIZE = 5000
@@ -51,7 +51,7 @@ class SyncPage(ApiModel):
 def read_page(services: Services, account: Account, cursor: str) -> dict[str, Any]:
     """Returns no row above account.revision, which was read before any row."""
     with services.database.begin() as session:
-        epoch = session.scalars(select(SyncEpoch.id)).one()
+        epoch = read_epoch(session)
         since_revision = parse_cursor(cursor, epoch, account.revision)
         changes, page_revision = read_changes(session, account.id, since_revision, account.revision)
     return {

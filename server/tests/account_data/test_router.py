@@ -2,10 +2,12 @@ import json
 from io import BytesIO
 from zipfile import ZipFile
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from deedbook.account_data import export
+from deedbook.accounts.models import Account
 from deedbook.database import Base
+from deedbook.sync.cursor import advance_epoch
 from deedbook.sync.registry import COLLECTIONS
 from tests.auto_post.support import create_posting_property, run_auto_post
 from tests.community.support import create_comment, create_post
@@ -70,6 +72,36 @@ def test_deletion_revokes_tokens(client):
 
     assert client.get("/profile").status_code == 401
     assert client.post("/auth/refresh", json=other_phone_tokens).status_code == 401
+
+
+def read_refresh_refusal(client, tokens):
+    return client.post("/auth/refresh", json=tokens).json()["detail"]
+
+
+def test_refresh_reports_the_deletion_to_another_phone(client):
+    other_phone_tokens = request_tokens(client)
+
+    client.delete("/account")
+
+    assert read_refresh_refusal(client, other_phone_tokens) == "account_deleted"
+
+
+def test_refresh_after_sign_out_reports_no_deletion(client):
+    tokens = request_tokens(client)
+
+    client.post("/auth/sign-out", json=tokens)
+
+    assert read_refresh_refusal(client, tokens) != "account_deleted"
+
+
+def test_account_that_a_restored_database_lacks_is_not_reported_as_deleted(client, services):
+    tokens = request_tokens(client)
+
+    with services.database.begin() as session:
+        session.execute(delete(Account))
+        advance_epoch(session)
+
+    assert read_refresh_refusal(client, tokens) != "account_deleted"
 
 
 def test_deletion_keeps_other_accounts(client, other_client):

@@ -16,12 +16,20 @@ export function useSession(): { session: Session; startSession: (tokens: TokenPa
 
   const startSession = useCallback(
     (tokens: TokenPair, { isRestored = false } = {}) => {
-      const account = openAccount(services, tokens, () => {
+      const account = openAccount(services, tokens, (refusal) => {
+        if (refusal === 'accountDeleted') {
+          // After a failure the tokens remain, so the next launch repeats the removal.
+          signOut().catch(expireSession);
+        } else {
+          expireSession();
+          void services.tokenStorage.removeTokens();
+        }
+      });
+      const expireSession = (): void => {
         setSession({ status: 'signedOut', isExpired: true });
-        void services.tokenStorage.removeTokens();
         // A refusal can precede the first signed-in render, and then no effect closes the account.
         void account.close();
-      });
+      };
       const signOut = async (): Promise<void> => {
         services.sharing.removeFiles();
         await account.signOut();

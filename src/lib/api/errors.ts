@@ -11,6 +11,10 @@ export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 
+export function isAccountDeletedError(error: unknown): boolean {
+  return isAxiosError(error) && error.response?.data?.detail === 'account_deleted';
+}
+
 /** Returns true for a 4xx response that repeating the request cannot change. */
 export function isPermanentRefusal(error: unknown): boolean {
   const status = getResponseStatus(error) ?? 0;

@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { Clock } from '@/lib/services/clock';
 import type { TokenStorage } from '@/lib/services/tokenStorage';
 import { refreshTokens } from './auth';
-import { getResponseStatus } from './errors';
+import { getResponseStatus, isAccountDeletedError } from './errors';
 import type { TokenPair } from './types';
 
 interface TokenClaims {
@@ -12,11 +12,13 @@ interface TokenClaims {
   exp: number;
 }
 
+export type RefreshRefusal = 'accountDeleted' | 'sessionEnded';
+
 interface TokenSessionOptions {
   publicClient: AxiosInstance;
   tokenStorage: TokenStorage;
   clock: Clock;
-  onRefreshRefused: () => void;
+  onRefreshRefused: (refusal: RefreshRefusal) => void;
 }
 
 export function getAccountId({ accessToken }: TokenPair): string {
@@ -56,7 +58,8 @@ export class TokenSession {
     try {
       this.tokens = await refreshTokens(publicClient, this.tokens);
     } catch (error) {
-      if (getResponseStatus(error) === 401) onRefreshRefused();
+      if (getResponseStatus(error) === 401)
+        onRefreshRefused(isAccountDeletedError(error) ? 'accountDeleted' : 'sessionEnded');
       throw error;
     }
     this.clockOffsetMs =
