@@ -1,6 +1,8 @@
 import type { AxiosInstance } from 'axios';
 import { isRecordEntry, type OutboxEntry, type RejectedEntry } from '@/domain/records/writes';
+import { isItemSave, mergeItemPhotos } from './itemPhotos';
 import type { Outbox } from './outbox';
+import { pullChanges } from './pullChanges';
 import type { Replica } from './replica';
 import { getNextBatch, sendBatch, type EntryOutcome } from './sendBatch';
 
@@ -23,7 +25,7 @@ async function settleEntries(outbox: Outbox, outcomes: EntryOutcome[]): Promise<
   const rejected: RejectedEntry[] = [];
   const finished: OutboxEntry[] = [];
   for (const { entry, rejection } of outcomes) {
-    if (rejection && latestEntries.get(getTargetKey(entry)) === entry) {
+    if (rejection && latestEntries.get(getTargetKey(entry))?.updatedAt === entry.updatedAt) {
       rejected.push({ ...entry, rejection });
     } else {
       finished.push(entry);
@@ -33,6 +35,17 @@ async function settleEntries(outbox: Outbox, outcomes: EntryOutcome[]): Promise<
   await outbox.rejectEntries(rejected);
 }
 
+async function prepareBatch(
+  client: AxiosInstance,
+  outbox: Outbox,
+  replica: Replica,
+): Promise<OutboxEntry[]> {
+  const batch = getNextBatch(outbox.getEntries());
+  if (!batch.every(isItemSave)) return batch;
+  await pullChanges(client, outbox, replica);
+  return mergeItemPhotos(batch, replica.listRecords('inspectionItems'));
+}
+
 /** Sends the outbox in order. The server's records reach the disk before their entries leave it. */
 export async function replayOutbox(
   client: AxiosInstance,
@@ -40,7 +53,7 @@ export async function replayOutbox(
   replica: Replica,
 ): Promise<void> {
   while (outbox.getEntries().length > 0) {
-    const outcomes = await sendBatch(client, getNextBatch(outbox.getEntries()));
+    const outcomes = await sendBatch(client, await prepareBatch(client, outbox, replica));
     await persistOutcomes(replica, outcomes);
     await settleEntries(outbox, outcomes);
   }

@@ -64,7 +64,7 @@ export class Replica {
     );
   }
 
-  listRecords(collection: CollectionName): SyncedRecord[] {
+  listRecords<Name extends CollectionName>(collection: Name): SyncedRecord<Name>[] {
     return Object.values(this.getConfirmed()[collection]).flat();
   }
 

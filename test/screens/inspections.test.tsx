@@ -37,6 +37,13 @@ it('marks only the room’s unchecked items good', async () => {
   ).toEqual(['poor', 'good', null]);
 });
 
+it('removes a deleted photo from the stored item', async () => {
+  const server = await openInspection('draft');
+  await pressButton('Photo 1 of Oven');
+  await pressButton('Delete photo');
+  expect(server.listRecords('inspectionItems').flatMap(({ photoIds }) => photoIds)).toEqual([]);
+});
+
 it('stays in a room that is renamed', async () => {
   await openInspection('draft');
   await chooseRadio('Lounge');

@@ -5,7 +5,10 @@ export type RecordOperation = 'create' | 'save' | 'delete';
 
 export type RecordWrite = {
   [Name in CollectionName]: { operation: RecordOperation; collection: Name; record: Draft<Name> };
-}[CollectionName];
+}[CollectionName] & {
+  /** A save of an inspection item keeps every stored photo except this one. */
+  removedPhotoId?: string;
+};
 
 export interface ProfileWrite {
   operation: 'updateProfile';

@@ -17,8 +17,9 @@ export function InspectionPhotoScreen({ route }: ScreenProps<'InspectionPhoto'>)
 
   const mediaId = item.photoIds[pager.index];
   const otherPhotoIds = item.photoIds.filter((id) => id !== mediaId);
+  const removal = buildWrite('save', 'inspectionItems', { ...item, photoIds: otherPhotoIds });
   const deletePhoto = (): Promise<boolean> =>
-    saveWrites([buildWrite('save', 'inspectionItems', { ...item, photoIds: otherPhotoIds })], {
+    saveWrites([{ ...removal, removedPhotoId: mediaId }], {
       message: 'Photo deleted',
       undoWrites: [buildWrite('save', 'inspectionItems', item)],
     });
