@@ -9,7 +9,7 @@ from deedbook.bookings.models import Booking, Platform
 from deedbook.properties.models import Property
 from deedbook.properties.service import get_owner_id_on
 from deedbook.sync.tombstones import delete_row
-from deedbook.sync.writer import AccountWriter, RowChange
+from deedbook.sync.writer import AccountWriter
 from deedbook.transactions.models import Transaction, TransactionKind
 
 CATEGORIES: dict[TransactionKind, str] = {"income": "short_stay", "expense": "platform_fees"}
@@ -21,28 +21,26 @@ PLATFORM_NAMES: dict[Platform, str] = {
 
 
 def post_booking_transactions(writer: AccountWriter) -> None:
-    changes = [
-        change
+    bookings = [
+        change.row
         for change in writer.list_changes(Booking)
         if change.row.status == "confirmed" or change.row.transaction_id
     ]
-    writer.preload_rows(Property, [change.row.property_id for change in changes])
+    writer.preload_rows(Property, [booking.property_id for booking in bookings])
     writer.preload_rows(
-        Transaction, [uuid5(change.row.id, kind) for change in changes for kind in CATEGORIES]
+        Transaction, [uuid5(booking.id, kind) for booking in bookings for kind in CATEGORIES]
     )
-    for change in changes:
-        booking = change.row
+    for booking in bookings:
         is_posted = booking.deleted_at is None and booking.status == "confirmed" and booking.amount
-        income_id = post_amount(writer, change, "income", booking.amount if is_posted else None)
-        post_amount(writer, change, "expense", booking.platform_fee if is_posted else None)
+        income_id = post_amount(writer, booking, "income", booking.amount if is_posted else None)
+        post_amount(writer, booking, "expense", booking.platform_fee if is_posted else None)
         writer.update_row(booking, {"transaction_id": income_id})
 
 
 def post_amount(
-    writer: AccountWriter, change: RowChange[Booking], kind: TransactionKind, amount: Decimal | None
+    writer: AccountWriter, booking: Booking, kind: TransactionKind, amount: Decimal | None
 ) -> UUID | None:
     """Creates, updates or deletes the booking's transaction of kind. Returns its id if live."""
-    booking = change.row
     transaction_id = uuid5(booking.id, kind)
     transaction = writer.find_row(Transaction, transaction_id)
     property_row = writer.find_row(Property, booking.property_id)
@@ -51,7 +49,7 @@ def post_amount(
             delete_row(writer, transaction, writer.now)
         return None
 
-    posting_date = get_posting_date(writer, change)
+    posting_date = get_posting_date(writer, booking)
     values: dict[str, Any] = {
         "id": transaction_id,
         "deleted_at": None,
@@ -74,12 +72,11 @@ def post_amount(
     return transaction_id
 
 
-def get_posting_date(writer: AccountWriter, change: RowChange[Booking]) -> date:
+def get_posting_date(writer: AccountWriter, booking: Booking) -> date:
     """Posted income keeps its date when a feed moves the stay; its tax year may be filed."""
-    booking = change.row
-    income = writer.find_row(Transaction, booking.transaction_id)
-    is_corrected_by_member = booking.calendar_link_id is None and "start" in change.previous_values
-    return income.date if income and not is_corrected_by_member else booking.start
+    # A tombstone counts, so that Undo of a delete or a dismissal restores the same date.
+    income = writer.find_row(Transaction, uuid5(booking.id, "income"))
+    return income.date if income and booking.calendar_link_id else booking.start
 
 
 def describe_booking(booking: Booking) -> str:

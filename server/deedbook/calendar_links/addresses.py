@@ -20,6 +20,10 @@ def parse_feed_url(text: str) -> httpx.URL:
     return url
 
 
+def is_same_feed(url: str, other_url: str) -> bool:
+    return parse_feed_url(url) == parse_feed_url(other_url)
+
+
 def is_public_address(text: str) -> bool:
     address = ip_address(text)
     if isinstance(address, IPv6Address) and (address.is_site_local or address.sixtofour):

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import uuid4
 
 from deedbook.bookings.models import Booking, BookingStatus, ReviewReason
+from deedbook.calendar_links.addresses import is_same_feed
 from deedbook.calendar_links.matching import list_uncovered_ranges, match_events
 from deedbook.calendar_links.models import CalendarLink
 from deedbook.calendar_links.parsing import FeedEvent
@@ -47,9 +48,11 @@ def import_events(writer: AccountWriter, link: CalendarLink, events: Sequence[Fe
 
 def list_link_bookings(writer: AccountWriter, link: CalendarLink) -> Sequence[Booking]:
     """Includes the bookings of links that link replaces, and those that the member deleted."""
-    replaced_links = writer.list_rows(
-        CalendarLink, CalendarLink.platform == link.platform, CalendarLink.deleted_at.is_not(None)
-    )
+    replaced_links = [
+        deleted_link
+        for deleted_link in writer.list_rows(CalendarLink, CalendarLink.deleted_at.is_not(None))
+        if deleted_link.platform == link.platform or is_same_feed(deleted_link.url, link.url)
+    ]
     return writer.list_rows(
         Booking,
         Booking.property_id == link.property_id,
@@ -120,7 +123,11 @@ def update_booking(writer: AccountWriter, booking: Booking, event: FeedEvent) ->
 
 
 def mark_present(writer: AccountWriter, link: CalendarLink, booking: Booking) -> None:
-    values: dict[str, Any] = {"is_in_feed": True, "calendar_link_id": link.id}
+    values: dict[str, Any] = {
+        "is_in_feed": True,
+        "calendar_link_id": link.id,
+        "platform": link.platform,
+    }
     if booking.review_reason in ABSENCE_REASONS:
         values |= {
             "review_reason": booking.suspended_review_reason,

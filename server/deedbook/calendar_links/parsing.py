@@ -57,7 +57,8 @@ def read_components(body: bytes) -> list[Event]:
     try:
         # Bytes, because from_ical can treat a str as a file path.
         return Calendar.from_ical(text.encode()).events
-    except ValueError:
+    # OSError: a TZID names a tzdata directory. AttributeError: the root is not a VCALENDAR.
+    except (ValueError, OSError, AttributeError):
         raise FeedError(FeedFailure.INCOMPLETE) from None
 
 

@@ -1,6 +1,7 @@
 from typing import Any
 
-from deedbook.calendar_links.addresses import parse_feed_url
+from deedbook.bookings.models import Booking
+from deedbook.calendar_links.addresses import is_same_feed
 from deedbook.calendar_links.models import CalendarLink
 from deedbook.calendar_links.schemas import CalendarLinkRecord, CalendarLinkWrite
 from deedbook.errors import InvalidFieldError
@@ -30,9 +31,22 @@ class CalendarLinkCollection(Collection[CalendarLink, CalendarLinkWrite, Calenda
             CalendarLink.id != write.id,
             CalendarLink.deleted_at.is_(None),
         )
-        if any(parse_feed_url(link.url) == parse_feed_url(write.url) for link in other_links):
+        if any(is_same_feed(link.url, write.url) for link in other_links):
             message = f"property_id={write.property_id} already has a link with this url"
             raise InvalidFieldError("url", "duplicate_link", message)
 
 
 CALENDAR_LINKS = CalendarLinkCollection()
+
+
+def reassign_imported_bookings(writer: AccountWriter) -> None:
+    """Gives a feed's bookings the corrected property or platform of its link."""
+    for change in writer.list_changes(CalendarLink):
+        link = change.row
+        values = {"property_id": link.property_id, "platform": link.platform}
+        is_corrected = not change.previous_values.keys().isdisjoint(values)
+        if is_corrected and is_same_feed(link.url, change.previous_values.get("url", link.url)):
+            for booking in writer.list_rows(
+                Booking, Booking.calendar_link_id == link.id, Booking.deleted_with_id.is_(None)
+            ):
+                writer.update_row(booking, values)

@@ -6,7 +6,7 @@ from typing import Any
 from deedbook.auto_post.changes import recompute_estimates
 from deedbook.bookings.posting import post_booking_transactions
 from deedbook.bookings.service import BOOKINGS
-from deedbook.calendar_links.service import CALENDAR_LINKS
+from deedbook.calendar_links.service import CALENDAR_LINKS, reassign_imported_bookings
 from deedbook.contacts.service import CONTACTS
 from deedbook.documents.service import DOCUMENTS
 from deedbook.goals.service import GOALS
@@ -45,6 +45,7 @@ COLLECTIONS: dict[str, Collection[Any, Any, Any]] = {
 # Each handler runs once before every commit, in this order, and reads writer.list_changes().
 CHANGE_HANDLERS: list[Callable[[AccountWriter], None]] = [
     reassign_transaction_owners,
+    reassign_imported_bookings,
     post_booking_transactions,
     reassign_bills,
     # Last, because it reads the transactions that earlier handlers write.

@@ -48,6 +48,19 @@ def test_successful_sync_clears_the_error(client, link):
     assert (stored["status"], stored["lastError"]) == ("ok", None)
 
 
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["BEGIN:VEVENT", "DTSTART;TZID=Pacific:20270201T140000", "END:VEVENT"],
+        [" folded text without a property"],
+    ],
+)
+def test_unreadable_calendar_sets_the_error_state(client, link, lines):
+    body = "\r\n".join(["BEGIN:VCALENDAR", *lines, "END:VCALENDAR"]).encode()
+
+    assert sync_body(client, link, body)["status"] == "error"
+
+
 def test_sync_waits_for_retry_after(client, link, services):
     services.feed_network.responses["feed"] = FeedResponse(
         status_code=429, headers={"Retry-After": "3600"}
