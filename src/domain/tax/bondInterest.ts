@@ -1,6 +1,7 @@
 import { calculateAnnuityFactor, calculateMonthlyRate } from '@/domain/calculators/bond';
 import {
   countMonthsBetween,
+  getMonth,
   getMonthRange,
   isInRange,
   listMonths,
@@ -14,7 +15,7 @@ import { assignProperty, createTransactionDraft } from '@/domain/ledger/transact
 import { toCents, toDecimal } from '@/domain/money/cents';
 import { calculatePropertyBondPayment } from '@/domain/portfolio/figures';
 import { getOwnerIdOn, hasEverOwned } from '@/domain/portfolio/ownership';
-import type { Draft, Property } from '@/lib/api/types';
+import type { Draft, Property, Transaction } from '@/lib/api/types';
 import type { TaxScope } from './ownerSummary';
 
 const CATEGORY = 'bond_interest';
@@ -101,12 +102,29 @@ export function listMissingInterest(
     .filter(({ months }) => months.length > 0);
 }
 
+type FindTransaction = (id: string) => Transaction | undefined;
+
+/** Two phones derive the same id. It skips an id whose row has moved to another month or category. */
+function deriveInterestId(
+  propertyId: string,
+  month: IsoMonth,
+  findTransaction: FindTransaction,
+): string {
+  const isOtherRow = (row: Transaction | undefined): boolean =>
+    row !== undefined &&
+    (row.propertyId !== propertyId || row.category !== CATEGORY || getMonth(row.date) !== month);
+  let id = deriveId('bond-interest', propertyId, month);
+  while (isOtherRow(findTransaction(id))) id = deriveId('bond-interest', id);
+  return id;
+}
+
 export function buildInterestExpense(
   property: Property,
   { month, date, amountCents }: InterestMonth,
+  findTransaction: FindTransaction,
 ): Draft<'transactions'> {
   const draft = createTransactionDraft(
-    deriveId('bond-interest', property.id, month),
+    deriveInterestId(property.id, month, findTransaction),
     date,
     property.currency,
   );

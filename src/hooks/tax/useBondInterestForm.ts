@@ -4,8 +4,10 @@ import { formatAmountInput } from '@/domain/money/formatMoney';
 import { buildWrite } from '@/domain/records/writes';
 import { buildInterestExpense, type MissingInterest } from '@/domain/tax/bondInterest';
 import { formatCount } from '@/domain/text';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useSaveWrites } from '@/hooks/records/useSaveWrites';
+import { selectRecord } from '@/store/recordSelectors';
 
 const schema = z
   .object({ amounts: z.array(defineAmountField()) })
@@ -16,13 +18,17 @@ const schema = z
 
 /** A month whose field is empty or 0 is skipped. */
 export function useBondInterestForm({ property, months }: MissingInterest) {
+  const { store } = useAccount();
   const saveWrites = useSaveWrites();
+  const findTransaction = (id: string) => selectRecord(store.getState(), 'transactions', id);
   return useEditorForm({
     schema,
     defaultValues: { amounts: months.map(({ amountCents }) => formatAmountInput(amountCents)) },
     onSave: ({ amounts }) => {
       const expenses = amounts.flatMap((amountCents, index) =>
-        amountCents ? buildInterestExpense(property, { ...months[index], amountCents }) : [],
+        amountCents
+          ? buildInterestExpense(property, { ...months[index], amountCents }, findTransaction)
+          : [],
       );
       return saveWrites(
         expenses.map((expense) => buildWrite('create', 'transactions', expense)),
