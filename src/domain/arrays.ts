@@ -1,3 +1,5 @@
+import { foldText } from './text';
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
@@ -30,6 +32,6 @@ export function compareStrings(left: string, right: string): number {
 
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return [...items].sort((left, right) =>
-    compareStrings(left.name.toLowerCase(), right.name.toLowerCase()),
+    compareStrings(foldText(left.name), foldText(right.name)),
   );
 }

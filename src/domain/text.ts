@@ -20,6 +20,11 @@ export function joinWithAnd(parts: readonly string[]): string {
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 
+/** Phones wrap a copied number or address in invisible direction marks. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '');
+}
+
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (/^[ -~]*$/.test(lowerCaseText)) return lowerCaseText;

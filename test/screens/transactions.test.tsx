@@ -69,7 +69,7 @@ describe('a new expense', () => {
   it('shows a field error for an ambiguous amount', async () => {
     await fillFields({ Amount: '1.500' });
     await pressButton('Save expense');
-    expect(screen.getByText('Enter an amount like 1500 or 1,500.50.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Leave out a thousands dot/)).toBeOnTheScreen();
   });
 
   it('keeps what was typed when the disk write fails', async () => {

@@ -4,6 +4,7 @@ import {
   defineRequiredTextField,
   defineTextField,
 } from '@/domain/forms/fields';
+import { removeInvisibleCharacters } from '@/domain/text';
 
 export const SUGGESTED_ROLES = [
   'Tenant',
@@ -16,15 +17,12 @@ export const SUGGESTED_ROLES = [
   'Insurer',
 ];
 
-// Phones wrap a copied number or address in invisible direction marks.
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const SEPARATORS = /[\s()./\u2010-\u2015-]/g;
 const EXTENSION_MARK = /,?(?:extension|ext|x)|,/i;
 
 /** Returns the `tel:` URL of a number as people write it, or null if text is not one number. */
 export function buildCallUrl(text: string): string | null {
-  const dialString = text
-    .replace(INVISIBLE_CHARACTERS, '')
+  const dialString = removeInvisibleCharacters(text)
     // In "+44 (0)20 …" the 0 is dialled only without the country code.
     .replace(/^(\s*(?:\+|00)\s*\d+\s*)\(0\)/, '$1')
     .replace(SEPARATORS, '')
@@ -47,7 +45,7 @@ export function getInitials(name: string): string {
 }
 
 function definePastedTextField(): z.ZodString {
-  return defineTextField().overwrite((text) => text.replace(INVISIBLE_CHARACTERS, '').trim());
+  return defineTextField().overwrite((text) => removeInvisibleCharacters(text).trim());
 }
 
 export const contactFormSchema = z.object({

@@ -4,7 +4,7 @@ import { getMaxRecordDate, isValidDate, MIN_DATE, type IsoDate } from '@/domain/
 import { MONTH_NAMES } from '@/domain/dates/formatDate';
 import { MAX_AMOUNT_CENTS, toCents } from '@/domain/money/cents';
 import { formatAmountInput } from '@/domain/money/formatMoney';
-import { parseAmount, parseNumber } from '@/domain/money/parseAmount';
+import { describeInvalidAmount, parseAmount, parseNumber } from '@/domain/money/parseAmount';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
@@ -65,7 +65,7 @@ export function defineAmountField(): FieldSchema<number | null> {
   return z.string().transform((text, context) => {
     if (text.trim() === '') return null;
     const cents = parseAmount(text);
-    if (cents === null) return rejectInput(context, 'Enter an amount like 1500 or 1,500.50.');
+    if (cents === null) return rejectInput(context, describeInvalidAmount(text));
     return cents > MAX_AMOUNT_CENTS ? rejectInput(context, 'That amount is too large.') : cents;
   });
 }

@@ -1,9 +1,12 @@
 import { CURRENCIES, CURRENCY_CODES } from '@/constants/currencies';
+import { removeInvisibleCharacters } from '@/domain/text';
 
 const CURRENCY_MARKS = CURRENCY_CODES.flatMap((code) => [code, CURRENCIES[code].prefix.trim()])
   .join('|')
   .replaceAll('$', '\\$');
 const CURRENCY_AFFIX = new RegExp(`^(?:${CURRENCY_MARKS}) ?| ?(?:${CURRENCY_MARKS})$`, 'i');
+
+const MINUS_SIGN = /[−–]/;
 
 // Each pattern captures the integer part and up to 2 decimals.
 const AMOUNT_PATTERNS = [
@@ -14,9 +17,13 @@ const AMOUNT_PATTERNS = [
   /^([1-9]\d{0,2}(?:\.\d{3}){2,})$/, // 1.500.000; "1.500" is ambiguous and matches no pattern
 ];
 
+function normalizeAmount(text: string): string {
+  return removeInvisibleCharacters(text).trim().replace(/\s+/g, ' ').replace(CURRENCY_AFFIX, '');
+}
+
 /** Returns the cents in typed or pasted text, or null if it is not one unambiguous amount >= 0. */
 export function parseAmount(text: string): number | null {
-  const digits = text.trim().replace(/\s+/g, ' ').replace(CURRENCY_AFFIX, '');
+  const digits = normalizeAmount(text);
   if (!/\d/.test(digits)) return null;
   for (const pattern of AMOUNT_PATTERNS) {
     const match = pattern.exec(digits);
@@ -28,8 +35,22 @@ export function parseAmount(text: string): number | null {
   return null;
 }
 
+/** Returns the field error for text that parseAmount refuses. */
+export function describeInvalidAmount(text: string): string {
+  const digits = normalizeAmount(text).replace(MINUS_SIGN, '-');
+  if (/^-|\d-$/.test(digits)) return 'Enter the amount without a minus sign.';
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(digits))
+    return 'Leave out a thousands dot, or use at most 2 decimals.';
+  if (/^\d*[.,]\d{3,}$/.test(digits)) return 'Use at most 2 decimals.';
+  return 'Enter an amount like 1500 or 1,500.50.';
+}
+
 /** Parses a rate or a count, which has a decimal point or comma and no digit grouping. */
 export function parseNumber(text: string): number | null {
-  const digits = text.replace(/%\s*$/, '').trim().replace(',', '.').replace('−', '-');
+  const digits = removeInvisibleCharacters(text)
+    .replace(/%\s*$/, '')
+    .trim()
+    .replace(',', '.')
+    .replace(MINUS_SIGN, '-');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(digits) ? Number(digits) : null;
 }
