@@ -1,10 +1,10 @@
 import { COUNTRIES } from '@/constants/countries';
+import { groupBy } from '@/domain/arrays';
 import { toLocalDate } from '@/domain/dates/calendar';
 import type { ImportContext } from '@/domain/imports/types';
 import type { UndoContext } from '@/domain/imports/undoWrites';
-import { groupBy } from '@/domain/arrays';
 import { selectTransactionsByMonth } from './ledgerSelectors';
-import { selectProfile, selectRecord, selectRecords } from './recordSelectors';
+import { selectProfile, selectRecords } from './recordSelectors';
 import type { RootState } from './store';
 
 function selectImportTargets(state: RootState): Omit<UndoContext, 'dependents'> {
@@ -23,13 +23,17 @@ export function selectImportContext(
 ): ImportContext {
   const profile = selectProfile(state);
   if (!profile?.country) throw new Error('selectImportContext needs profile.country');
+  const targets = selectImportTargets(state);
+  const transactionIds = new Set<string>();
+  for (const transactions of targets.transactionsByMonth.values())
+    for (const { id } of transactions) transactionIds.add(id);
   return {
-    ...selectImportTargets(state),
+    ...targets,
     profile,
     country: COUNTRIES[profile.country],
     nowMs,
     today: toLocalDate(nowMs),
-    hasTransaction: (id) => selectRecord(state, 'transactions', id) !== undefined,
+    hasTransaction: (id) => transactionIds.has(id),
     generateId,
   };
 }

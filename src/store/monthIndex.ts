@@ -28,8 +28,14 @@ function subtractPartitions(
   return Object.keys(partitions)
     .filter((key) => partitions[key] !== otherPartitions[key])
     .flatMap((key) => {
-      const otherTransactions = new Set(otherPartitions[key]);
-      return partitions[key].filter((transaction) => !otherTransactions.has(transaction));
+      const others = otherPartitions[key] ?? [];
+      // Changed records are appended, so the two versions of a partition share a long prefix.
+      const start = partitions[key].findIndex(
+        (transaction, index) => transaction !== others[index],
+      );
+      if (start === -1) return [];
+      const otherTransactions = new Set(others.slice(start));
+      return partitions[key].slice(start).filter((each) => !otherTransactions.has(each));
     });
 }
 

@@ -48,14 +48,18 @@ function getPendingRecord(entry: RecordEntry): SyncedRecord {
 
 export function applyEntries(partition: Partition, entries: readonly RecordEntry[]): Partition {
   if (entries.length === 0) return partition;
-  const recordsById = new Map(partition.map((record) => [record.id, record]));
+  // null marks a deleted record.
+  const changesById = new Map<string, SyncedRecord | null>();
+  const isLive = (id: string): boolean =>
+    changesById.has(id) ? changesById.get(id) !== null : partition.some((each) => each.id === id);
   for (const entry of entries) {
     const { id } = entry.record;
     if (entry.operation === 'delete') {
-      recordsById.delete(id);
-    } else if (entry.operation === 'save' || !recordsById.has(id)) {
-      recordsById.set(id, getPendingRecord(entry));
+      changesById.set(id, null);
+    } else if (entry.operation === 'save' || !isLive(id)) {
+      changesById.set(id, getPendingRecord(entry));
     }
   }
-  return [...recordsById.values()];
+  const liveChanges = [...changesById.values()].filter((record) => record !== null);
+  return partition.filter(({ id }) => !changesById.has(id)).concat(liveChanges);
 }

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any, Generic, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from deedbook.accounts.models import Account
@@ -48,7 +48,9 @@ class AccountWriter:
         missing_ids = {row_id for row_id in row_ids if row_id and (model, row_id) not in self._rows}
         if not missing_ids:
             return
-        rows_by_id = {row.id: row for row in self.list_rows(model, model.id.in_(missing_ids))}
+        # PostgreSQL hashes a list of literals. A prepared plan compares each row with every id.
+        ids = bindparam("ids", list(missing_ids), Uuid(), literal_execute=len(missing_ids) > 1)
+        rows_by_id = {row.id: row for row in self.list_rows(model, model.id.in_(ids))}
         for row_id in missing_ids:
             self._rows[model, row_id] = rows_by_id.get(row_id)
 

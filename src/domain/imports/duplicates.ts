@@ -1,6 +1,6 @@
 import { groupBy } from '@/domain/arrays';
 import { PLATFORM_LABELS } from '@/domain/bookings/labels';
-import { addDays, toDayNumber } from '@/domain/dates/calendar';
+import { addDays, countMonthsBetween, getMonth, toDayNumber } from '@/domain/dates/calendar';
 import { getSignedCents } from '@/domain/ledger/ledger';
 import { areDescriptionsSimilar, findNamedPlatform } from './descriptions';
 import { markDuplicate } from './items';
@@ -20,16 +20,23 @@ import type { ImportContext, TransactionItem } from './types';
 const MIN_DAY_OFFSET = -10;
 const MAX_DAY_OFFSET = 60;
 
-/** Lists the payments that have an item's amount, other than the items' own earlier imports. */
+/** Lists the nearby payments that have an item's amount, other than the items' own earlier imports. */
 function listCandidates(
   items: readonly TransactionItem[],
   context: ImportContext,
 ): RecordedPayment[] {
   const amounts = new Set(items.map(({ amountCents }) => amountCents));
   const itemIds = new Set(items.map(({ id }) => id));
-  const transactions = [...context.transactionsByMonth.values()].flatMap((month) =>
-    month.filter((each) => amounts.has(getSignedCents(each)) && !itemIds.has(each.id)),
-  );
+  const itemMonths = [...new Set(items.map(({ date }) => getMonth(date)))];
+  const transactions = [...context.transactionsByMonth]
+    .filter(([month]) =>
+      itemMonths.some((other) => Math.abs(countMonthsBetween(month, other)) <= 1),
+    )
+    .flatMap(([, monthTransactions]) =>
+      monthTransactions.filter(
+        (each) => amounts.has(getSignedCents(each)) && !itemIds.has(each.id),
+      ),
+    );
   return transactions
     .map(toRecordedPayment)
     .concat(listStayPayouts(context), listUpcomingRents(context));
