@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_IMPORT_BYTES } from '@/hooks/imports/describeImportError';
 import type { Profile } from '@/lib/api/types';
 import { buildOwner, buildProperty } from '@test/support/builders';
@@ -120,6 +120,30 @@ it('keeps the review when the phone cannot save', async () => {
 
   expect(screen.getByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
   expect(screen.getByText('UNIT 4 RENT')).toBeOnTheScreen();
+});
+
+it('resumes an import that the phone could save only part of', async () => {
+  await openImports();
+  handlePreview.mockReturnValue([200, buildPreview({ rows: Array(2100).fill(rows[0]) })]);
+  await chooseFile();
+  await runAction(() => phone.setOnline(false));
+  phone.storage.remainingWriteCount = 2050;
+  await pressButton('Import 2,100 rows');
+  await screen.findByText('Only part of the file is in');
+  phone.storage.remainingWriteCount = Infinity;
+  await pressButton('Import the rest');
+  await runAction(() => phone.setOnline(true));
+
+  await waitFor(() => expect(listCategories()).toHaveLength(2100));
+});
+
+it('returns from the columns to the rows', async () => {
+  await openImports();
+  await chooseFile();
+  await pressButton('Columns and signs');
+  await pressButton('Back');
+
+  expect(await screen.findByText('UNIT 4 RENT')).toBeOnTheScreen();
 });
 
 it('shows a lapsed member the paywall in place of the picker', async () => {
