@@ -46,7 +46,7 @@ export const ItemRow = memo(function ItemRow({
         className="-ml-1.5 flex-1 gap-0.5 py-3 active:opacity-60"
       >
         <View className="flex-row items-start gap-2">
-          <Text variant="bodyMedium" color={textColor} numberOfLines={2} className="flex-1">
+          <Text variant="bodyMedium" color={textColor} numberOfLines={4} className="flex-1">
             {title}
           </Text>
           <Figure color={isSelected && isPayment && item.amountCents > 0 ? 'positive' : textColor}>
