@@ -5,7 +5,7 @@ from deedbook.imports.schemas import MAX_IMPORT_BYTES
 from deedbook.media.schemas import MAX_FILE_BYTES
 
 MAX_BODY_BYTES = 4 * 1024 * 1024
-# Room for the boundaries, part headers and text fields around a file.
+# Covers the boundaries, part headers and text fields around a file.
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 # The routes that accept more than MAX_BODY_BYTES. Each checks its file's exact size itself.

@@ -1,10 +1,15 @@
 """API utilities and record builders that all server tests share."""
 
 from datetime import UTC, datetime, timedelta
+from io import BytesIO
 from itertools import count
 from uuid import uuid4
+from zipfile import ZipFile
 
 from fastapi.testclient import TestClient
+from sqlalchemy import event, update
+
+from deedbook.accounts.models import Account
 
 NOW = datetime(2027, 1, 8, 10, tzinfo=UTC)
 
@@ -24,6 +29,35 @@ def sign_in(app, email):
     client = TestClient(app)
     client.headers["Authorization"] = f"Bearer {request_tokens(client, email)['accessToken']}"
     return client
+
+
+def get_profile(client):
+    return client.get("/profile").raise_for_status().json()
+
+
+def set_subscription(client, status):
+    client.put("/dev/subscription", json={"status": status}).raise_for_status()
+
+
+def set_account_fields(services, email, **fields):
+    with services.database.begin() as session:
+        session.execute(update(Account).filter_by(email=email).values(**fields))
+
+
+def download_export(client):
+    return ZipFile(BytesIO(client.get("/account/export").raise_for_status().content))
+
+
+def count_statements(engine, run_request):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    run_request()
+    event.remove(engine, "before_cursor_execute", record_statement)
+    return len(statements)
 
 
 def build_record(**fields):

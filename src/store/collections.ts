@@ -7,28 +7,33 @@ interface CollectionConfig<Name extends CollectionName> {
   parent?: { collection: CollectionName; getId: (record: SyncedRecord<Name>) => string | null };
 }
 
+const PROPERTY_PARENT = {
+  collection: 'properties',
+  getId: ({ propertyId }: { propertyId: string | null }) => propertyId,
+} as const;
+
 /** Parents are listed before their children. */
 export const COLLECTIONS: { [Name in CollectionName]: CollectionConfig<Name> } = {
   goals: {},
   importBatches: {},
   owners: {},
   properties: {},
-  bookings: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
-  calendarLinks: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  bookings: { parent: PROPERTY_PARENT },
+  calendarLinks: { parent: PROPERTY_PARENT },
   vaultTabs: {},
   contacts: {},
   documents: {},
-  inspections: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  inspections: { parent: PROPERTY_PARENT },
   inspectionItems: {
     parent: { collection: 'inspections', getId: ({ inspectionId }) => inspectionId },
   },
-  propertyPhotos: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
-  recurringBills: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  propertyPhotos: { parent: PROPERTY_PARENT },
+  recurringBills: { parent: PROPERTY_PARENT },
   transactions: {
     isLarge: true,
-    parent: { collection: 'properties', getId: ({ propertyId }) => propertyId },
+    parent: PROPERTY_PARENT,
   },
-  valueHistories: { parent: { collection: 'properties', getId: ({ propertyId }) => propertyId } },
+  valueHistories: { parent: PROPERTY_PARENT },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

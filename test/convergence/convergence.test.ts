@@ -27,14 +27,14 @@ async function runSteps(phones: FaultyPhone[], client: AxiosInstance, random: Ra
   let elapsedMonthCount = 0;
   for (let step = 0; step < STEP_COUNT; step += 1) {
     const phone = random.pickItem(phones);
-    const roll = random.generateInteger(100);
+    const percentile = random.generateInteger(100);
     await phone.restartIfCrashed();
-    if (roll < 55) await phone.saveWrite(generateWrite(phone, random, today));
-    else if (roll < 72) await phone.syncRecords();
-    else if (roll < 82) phone.setOnline(random.generateInteger(3) > 0);
-    else if (roll < 89) phone.storage.remainingWriteCount = random.generateInteger(10);
-    else if (roll < 92) await phone.launch();
-    else if (roll < 97) phone.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
+    if (percentile < 55) await phone.saveWrite(generateWrite(phone, random, today));
+    else if (percentile < 72) await phone.syncRecords();
+    else if (percentile < 82) phone.setOnline(random.generateInteger(3) > 0);
+    else if (percentile < 89) phone.storage.remainingWriteCount = random.generateInteger(10);
+    else if (percentile < 92) await phone.launch();
+    else if (percentile < 97) phone.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
     else {
       elapsedMonthCount += 1;
       await client.put('/dev/clock', { now: `${addMonths(today, elapsedMonthCount)}T12:00:00Z` });

@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { isRecordEntry, type RecordEntry, type RecordWrite } from '@/domain/records/writes';
 import type { TokenPair } from '@/lib/api/types';
 import { StorageError } from '@/sync/accountStorage';
@@ -10,30 +10,20 @@ const FAULT_PERCENT = 25;
 
 const sendRequest = axios.getAdapter('http');
 
+function createResponseError(status: number, config: InternalAxiosRequestConfig): AxiosError {
+  const response = { status, statusText: '', headers: {}, config, data: '{}' };
+  return new AxiosError(`status=${status}`, undefined, config, null, response);
+}
+
 function createFaultyAdapter(random: Random, hasFaults: () => boolean): AxiosAdapter {
   return async (config) => {
     const fault =
       hasFaults() && random.generateInteger(100) < FAULT_PERCENT && random.pickItem(FAULTS);
     const timeout = new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
     if (fault === 'lostRequest') throw timeout;
-    if (fault === 'unavailable') {
-      throw new AxiosError('status=503', undefined, config, null, {
-        status: 503,
-        statusText: '',
-        headers: {},
-        config,
-        data: '{}',
-      });
-    }
-    if (fault === 'expiredToken' && config.headers.Authorization) {
-      throw new AxiosError('status=401', undefined, config, null, {
-        status: 401,
-        statusText: '',
-        headers: {},
-        config,
-        data: '{}',
-      });
-    }
+    if (fault === 'unavailable') throw createResponseError(503, config);
+    if (fault === 'expiredToken' && config.headers.Authorization)
+      throw createResponseError(401, config);
     const response = await sendRequest(config);
     if (fault === 'lostResponse') throw timeout;
     return response;

@@ -49,13 +49,14 @@ describe('summarizeBookings', () => {
   });
 });
 
-it('flags overlapping confirmed stays but not a same-day turnover', () => {
-  const stays = [
-    buildStay('2027-02-01', '2027-02-10'),
-    buildStay('2027-02-03', '2027-02-04'),
-    buildStay('2027-02-10', '2027-02-12'),
-  ];
+it('flags overlapping confirmed stays', () => {
+  const stays = [buildStay('2027-02-01', '2027-02-10'), buildStay('2027-02-03', '2027-02-04')];
   expect(findOverlappingIds(stays)).toEqual(new Set([stays[0].id, stays[1].id]));
+});
+
+it('does not flag a same-day turnover', () => {
+  const stays = [buildStay('2027-02-01', '2027-02-10'), buildStay('2027-02-10', '2027-02-12')];
+  expect(findOverlappingIds(stays).size).toBe(0);
 });
 
 describe('buildMonthGrid', () => {
@@ -63,20 +64,19 @@ describe('buildMonthGrid', () => {
     expect(buildMonthGrid('2027-01', [], new Set())[0].findIndex(Boolean)).toBe(4);
   });
 
-  it('draws a stay over a block, and leaves the check-out day free', () => {
+  it('draws a stay over a block', () => {
+    const block = buildStay('2027-02-01', '2027-02-03', { status: 'blocked' });
     const [week] = buildMonthGrid(
       '2027-02',
-      [
-        buildStay('2027-02-01', '2027-02-03', { status: 'blocked' }),
-        buildStay('2027-02-02', '2027-02-03'),
-      ],
+      [block, buildStay('2027-02-02', '2027-02-03')],
       new Set(),
     );
-    expect(week.slice(0, 3).map((day) => day?.night?.status)).toEqual([
-      'blocked',
-      'confirmed',
-      undefined,
-    ]);
+    expect(week.slice(0, 2).map((day) => day?.night?.status)).toEqual(['blocked', 'confirmed']);
+  });
+
+  it('leaves the check-out day free', () => {
+    const [week] = buildMonthGrid('2027-02', [buildStay('2027-02-01', '2027-02-02')], new Set());
+    expect(week.slice(0, 2).map((day) => day?.night?.status)).toEqual(['confirmed', undefined]);
   });
 });
 

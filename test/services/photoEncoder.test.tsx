@@ -25,10 +25,15 @@ function mockImage() {
 
 it('reduces a photo to the format’s size', async () => {
   const { context } = mockImage();
+  await devicePhotoEncoder.encodeToDataUri('file:///photo', REPORT_PHOTO);
+  expect(context.resize).toHaveBeenCalledWith({ width: 640, height: 480 });
+});
+
+it('resolves to a JPEG data URI', async () => {
+  mockImage();
   expect(await devicePhotoEncoder.encodeToDataUri('file:///photo', REPORT_PHOTO)).toBe(
     'data:image/jpeg;base64,AAAA',
   );
-  expect(context.resize).toHaveBeenCalledWith({ width: 640, height: 480 });
 });
 
 it('releases the native images when saving fails', async () => {

@@ -62,10 +62,12 @@ describe('after a refused refresh', () => {
   });
 });
 
-it('removes the records and tokens on sign-out', async () => {
+it('removes the records on sign-out', async () => {
   await phone.account.signOut();
-  expect({ keyCount: phone.storage.values.size, tokens: phone.tokens }).toEqual({
-    keyCount: 0,
-    tokens: null,
-  });
+  expect(phone.storage.values.size).toBe(0);
+});
+
+it('removes the tokens on sign-out', async () => {
+  await phone.account.signOut();
+  expect(phone.tokens).toBeNull();
 });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 const renameOwner = (name: string) =>
   phone.account.sync.saveWrites([buildWrite('save', 'owners', { ...owner, name })]);
-const getRejected = () => phone.getState().records.rejected;
+const listRejectedEntries = () => phone.getState().records.rejected;
 
 async function reconnectPhone() {
   phone.setOnline(true);
@@ -117,7 +117,7 @@ describe('rejected writes', () => {
   it('keeps the write and its reason across a restart', async () => {
     await sendWithoutSubscription();
     await phone.launch();
-    expect(getRejected()).toMatchObject([
+    expect(listRejectedEntries()).toMatchObject([
       { record: { name: 'Trust B' }, rejection: { reason: 'subscription' } },
     ]);
   });
@@ -125,10 +125,10 @@ describe('rejected writes', () => {
   it('stores the write when it is retried', async () => {
     await sendWithoutSubscription();
     server.profile.subscription = 'active';
-    await phone.account.sync.retryRejected(getRejected());
+    await phone.account.sync.retryRejected(listRejectedEntries());
     await phone.syncRecords();
     expect(server.listRecords('owners')).toMatchObject([{ name: 'Trust B' }]);
-    expect(getRejected()).toEqual([]);
+    expect(listRejectedEntries()).toEqual([]);
   });
 
   it('keeps the field errors of an invalid write', async () => {
@@ -136,14 +136,14 @@ describe('rejected writes', () => {
     server.validateRecord = () => errors;
     await renameOwner('Trust B');
     await reconnectPhone();
-    expect(getRejected()).toMatchObject([{ rejection: { reason: 'invalid', errors } }]);
+    expect(listRejectedEntries()).toMatchObject([{ rejection: { reason: 'invalid', errors } }]);
   });
 
   it('keeps an edit that lost to another phone', async () => {
     await renameOwner('Trust B');
     server.storeRecord('owners', { ...owner, name: 'Trust C', updatedAt: LATER });
     await reconnectPhone();
-    expect(getRejected()).toMatchObject([
+    expect(listRejectedEntries()).toMatchObject([
       { record: { name: 'Trust B' }, rejection: { reason: 'superseded' } },
     ]);
   });
@@ -152,7 +152,7 @@ describe('rejected writes', () => {
     await phone.account.sync.saveWrites([buildWrite('delete', 'owners', owner)]);
     server.storeRecord('owners', { ...owner, updatedAt: LATER });
     await reconnectPhone();
-    expect(getRejected()).toMatchObject([{ operation: 'delete' }]);
+    expect(listRejectedEntries()).toMatchObject([{ operation: 'delete' }]);
   });
 
   it('omits a replayed edit that lost to the same phone', async () => {
@@ -161,7 +161,7 @@ describe('rejected writes', () => {
     server.dropsNextResponse = true;
     await reconnectPhone();
     await phone.syncRecords();
-    expect(getRejected()).toEqual([]);
+    expect(listRejectedEntries()).toEqual([]);
   });
 
   it('omits a create whose record another phone created first', async () => {
@@ -169,6 +169,6 @@ describe('rejected writes', () => {
       buildWrite('create', 'owners', { ...owner, name: 'Trust B' }),
     ]);
     await reconnectPhone();
-    expect(getRejected()).toEqual([]);
+    expect(listRejectedEntries()).toEqual([]);
   });
 });

@@ -31,9 +31,7 @@ def list_changed_ids(
     writer: AccountWriter, model: type[SyncedRow], *column_names: str
 ) -> list[UUID]:
     return [
-        change.row.id
-        for change in writer.list_changes(model)
-        if not change.previous_values.keys().isdisjoint(column_names)
+        change.row.id for change in writer.list_changes(model) if change.has_changed(*column_names)
     ]
 
 

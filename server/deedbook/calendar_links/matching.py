@@ -48,9 +48,9 @@ def has_own_uid(booking: Booking) -> bool:
 
 
 def is_reissuable(booking: Booking) -> bool:
-    """False for a stay that left the feed and was then set aside; its dates are another guest's."""
-    is_set_aside = booking.status == "dismissed" or booking.deleted_at is not None
-    return booking.is_in_feed or not is_set_aside
+    """False for a stay that left the feed and was then discarded; its dates are another guest's."""
+    is_discarded = booking.status == "dismissed" or booking.deleted_at is not None
+    return booking.is_in_feed or not is_discarded
 
 
 def to_feed_event(booking: Booking) -> FeedEvent:

@@ -44,8 +44,8 @@ def reassign_imported_bookings(writer: AccountWriter) -> None:
     for change in writer.list_changes(CalendarLink):
         link = change.row
         values = {"property_id": link.property_id, "platform": link.platform}
-        is_corrected = not change.previous_values.keys().isdisjoint(values)
-        if is_corrected and is_same_feed(link.url, change.previous_values.get("url", link.url)):
+        previous_url = change.previous_values.get("url", link.url)
+        if change.has_changed(*values) and is_same_feed(link.url, previous_url):
             for booking in writer.list_rows(
                 Booking, Booking.calendar_link_id == link.id, Booking.deleted_with_id.is_(None)
             ):

@@ -36,7 +36,7 @@ def reassign_bills(writer: AccountWriter) -> None:
     """Gives a property's bills its new owner or currency."""
     for change in writer.list_changes(Property):
         values = get_inherited_values(change.row)
-        if change.previous_values.keys().isdisjoint(values):
+        if not change.has_changed(*values):
             continue
         is_child = RecurringBill.property_id == change.row.id
         for bill in writer.list_rows(RecurringBill, is_child, RecurringBill.deleted_at.is_(None)):

@@ -22,6 +22,9 @@ class RowChange(Generic[RowT]):
     # For each changed column, its value at the start of the database transaction.
     previous_values: dict[str, Any] = field(default_factory=dict)
 
+    def has_changed(self, *column_names: str) -> bool:
+        return any(name in self.previous_values for name in column_names)
+
 
 class AccountWriter:
     """Reads and changes the synced rows of one locked account, and assigns their revisions."""

@@ -56,7 +56,7 @@ def is_imported_again(write: TransactionWrite, row: Transaction) -> bool:
 def reassign_transaction_owners(writer: AccountWriter) -> None:
     """After a change of ownership, gives each transaction the property's owner on its date."""
     for change in writer.list_changes(Property):
-        if change.previous_values.keys().isdisjoint({"owner_id", "owner_transfers"}):
+        if not change.has_changed("owner_id", "owner_transfers"):
             continue
         transactions = writer.list_rows(
             Transaction, Transaction.property_id == change.row.id, Transaction.deleted_at.is_(None)

@@ -1,6 +1,3 @@
-from io import BytesIO
-from zipfile import ZipFile
-
 from deedbook.account_data.files import CHUNK_BYTES
 from tests.support import (
     build_record,
@@ -9,13 +6,14 @@ from tests.support import (
     create_inspection_item,
     create_record,
     create_transaction,
+    download_export,
     list_media_files,
     upload_media,
 )
 
 
 def read_exported_files(client):
-    archive = ZipFile(BytesIO(client.get("/account/export").raise_for_status().content))
+    archive = download_export(client)
     return {path: archive.read(path) for path in archive.namelist() if path.startswith("files/")}
 
 

@@ -1,6 +1,4 @@
 import json
-from io import BytesIO
-from zipfile import ZipFile
 
 from sqlalchemy import delete, func, select
 
@@ -12,11 +10,14 @@ from deedbook.sync.registry import COLLECTIONS
 from tests.auto_post.support import create_posting_property, run_auto_post
 from tests.community.support import create_comment, create_post
 from tests.recurring_bills.support import create_bill
-from tests.support import create_owner, create_transaction, list_live_records, request_tokens
-
-
-def download_export(client):
-    return ZipFile(BytesIO(client.get("/account/export").raise_for_status().content))
+from tests.support import (
+    create_owner,
+    create_transaction,
+    download_export,
+    list_live_records,
+    request_tokens,
+    set_subscription,
+)
 
 
 def read_exported_records(client, collection_name):
@@ -48,7 +49,7 @@ def test_export_omits_other_accounts(other_client, owner):
 
 
 def test_export_needs_no_subscription(client, owner):
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     assert read_exported_records(client, "owners") == [owner]
 

@@ -1,8 +1,7 @@
 import httpx
 from fastapi.testclient import TestClient
 
-from tests.community.support import set_account_fields
-from tests.support import sign_in
+from tests.support import set_account_fields, sign_in
 
 ARTICLE_FORM = {
     "title": "Transfer duty",

@@ -2,18 +2,13 @@ import re
 from datetime import timedelta
 from uuid import uuid4
 
-from tests.community.support import set_account_fields
-from tests.support import NOW, pull_page, sign_in
+from tests.support import NOW, get_profile, pull_page, set_account_fields, sign_in
 
 ACCOUNT_FORM = {
     "console_role": "",
     "subscription_override": "",
     "access_until": "2027-01-08 10:00:00",
 }
-
-
-def get_profile(client):
-    return client.get("/profile").json()
 
 
 def get_edit_path(client):

@@ -3,7 +3,7 @@ import pytest
 from deedbook.app import create_app
 from deedbook.cli import grant_admin
 from tests.admin.support import complete_sign_in, create_browser, list_articles, submit_article
-from tests.community.support import set_account_fields
+from tests.support import set_account_fields
 
 LOGIN_URL = "http://testserver/admin/login"
 

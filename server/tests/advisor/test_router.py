@@ -13,7 +13,7 @@ from sqlalchemy import select
 from deedbook.advisor.refusals import FILING_REFUSAL
 from deedbook.quotas.models import QuotaUsage
 from dev.stand_ins.language_model import build_completion
-from tests.support import NOW
+from tests.support import NOW, set_subscription
 
 QUESTION = {"text": "How is a trust taxed?", "portfolioSummary": "Equity: R 800,000"}
 ANSWER = "It depends on who receives the income."
@@ -62,14 +62,19 @@ def test_history_excludes_other_accounts(client, other_client):
     assert other_client.get("/advisor/messages").json() == []
 
 
-def test_prompt_has_instructions_history_and_summary(client, model):
+def test_prompt_has_the_history_after_the_instructions(client, model):
     ask_question(client)
     ask_question(client)
 
-    prompt = get_last_prompt(model)
+    roles = [message["role"] for message in get_last_prompt(model)]
 
-    assert [message["role"] for message in prompt] == ["system", "user", "assistant", "user"]
-    assert QUESTION["portfolioSummary"] in prompt[-1]["content"]
+    assert roles == ["system", "user", "assistant", "user"]
+
+
+def test_prompt_has_the_portfolio_summary(client, model):
+    ask_question(client)
+
+    assert QUESTION["portfolioSummary"] in get_last_prompt(model)[-1]["content"]
 
 
 def test_filing_request_is_refused_without_model_call(client, model):
@@ -117,7 +122,7 @@ def test_unconfigured_model_returns_503_and_uses_no_question(services, client):
 
 
 def test_question_without_subscription_returns_402(client):
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     assert ask_question(client).status_code == 402
 

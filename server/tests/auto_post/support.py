@@ -1,11 +1,11 @@
-from tests.support import create_owner, create_property, list_live_records
+from tests.support import create_owner, create_property, list_live_records, set_subscription
 
 FEBRUARY_RENT = ("2027-02-01", "income", "15000.00")
 FEBRUARY_COSTS = ("2027-02-01", "expense", "4000.00")
 
 
 def create_posting_property(client, **fields):
-    client.put("/dev/subscription", json={"status": "active"})
+    set_subscription(client, "active")
     defaults = {"monthlyRent": "15000", "monthlyCosts": "4000", "autoPostMonthly": True}
     return create_property(client, create_owner(client), **defaults | fields)
 
@@ -21,7 +21,7 @@ def list_posted_records(client):
     return sorted(posted_records, key=lambda record: (record["date"], record["kind"]))
 
 
-def list_posted(client):
+def list_posted_amounts(client):
     return [(row["date"], row["kind"], row["amount"]) for row in list_posted_records(client)]
 
 

@@ -9,25 +9,25 @@ from tests.auto_post.support import (
     FEBRUARY_COSTS,
     FEBRUARY_RENT,
     create_posting_property,
-    list_posted,
+    list_posted_amounts,
     list_posted_dates,
     list_posted_records,
     run_auto_post,
 )
-from tests.support import delete_record, update_record
+from tests.support import delete_record, set_subscription, update_record
 
 
 def test_month_of_the_switch_is_not_posted(client, property_record):
     run_auto_post(client, "2027-01-31T12:00:00Z")
 
-    assert list_posted(client) == []
+    assert list_posted_amounts(client) == []
 
 
 def test_repeated_run_posts_one_rent_and_one_cost_row(client, property_record):
     run_auto_post(client)
     run_auto_post(client)
 
-    assert list_posted(client) == [FEBRUARY_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_COSTS, FEBRUARY_RENT]
 
 
 def test_concurrent_runs_post_once(caplog, client, services, property_record):
@@ -36,7 +36,7 @@ def test_concurrent_runs_post_once(caplog, client, services, property_record):
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(jobs.post_monthly_figures, [services] * 4))
 
-    assert list_posted(client) == [FEBRUARY_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_COSTS, FEBRUARY_RENT]
     assert "Auto-post failed" not in caplog.text
 
 
@@ -69,7 +69,7 @@ def test_deleted_row_stays_deleted(client, property_record):
 
     run_auto_post(client)
 
-    assert list_posted(client) == [FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_RENT]
 
 
 def test_zero_amount_posts_nothing(client):
@@ -77,15 +77,22 @@ def test_zero_amount_posts_nothing(client):
 
     run_auto_post(client)
 
-    assert list_posted(client) == [FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_RENT]
 
 
-def test_posting_pauses_without_subscription_and_resumes_on_renewal(client, property_record):
-    client.put("/dev/subscription", json={"status": "none"})
+def test_posting_pauses_without_subscription(client, property_record):
+    set_subscription(client, "none")
+
     run_auto_post(client)
-    assert list_posted(client) == []
 
-    client.put("/dev/subscription", json={"status": "active"})
+    assert list_posted_amounts(client) == []
+
+
+def test_renewal_posts_the_paused_months(client, property_record):
+    set_subscription(client, "none")
+    run_auto_post(client)
+
+    set_subscription(client, "active")
     run_auto_post(client, "2027-03-10T00:00:00Z")
 
     assert list_posted_dates(client) == ["2027-02-01", "2027-03-01"]
@@ -114,7 +121,7 @@ def test_deleted_property_posts_nothing(client, property_record):
 
     run_auto_post(client)
 
-    assert list_posted(client) == []
+    assert list_posted_amounts(client) == []
 
 
 def test_failure_of_one_account_does_not_stop_the_next(monkeypatch, client, other_client):
@@ -125,4 +132,7 @@ def test_failure_of_one_account_does_not_stop_the_next(monkeypatch, client, othe
 
     run_auto_post(client)
 
-    assert list_posted(client) + list_posted(other_client) == [FEBRUARY_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) + list_posted_amounts(other_client) == [
+        FEBRUARY_COSTS,
+        FEBRUARY_RENT,
+    ]

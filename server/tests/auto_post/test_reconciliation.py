@@ -11,7 +11,7 @@ from tests.auto_post.support import (
     FEBRUARY_COSTS,
     FEBRUARY_RENT,
     create_posting_property,
-    list_posted,
+    list_posted_amounts,
     list_posted_records,
     run_auto_post,
 )
@@ -48,7 +48,7 @@ def bill(client, property_record):
 def test_payment_after_posting_reduces_the_cost_row(client, bill):
     pay_bill(client, bill)
 
-    assert list_posted(client) == [REDUCED_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [REDUCED_COSTS, FEBRUARY_RENT]
 
 
 def test_payment_before_posting_reduces_the_cost_row(client, property_record):
@@ -56,7 +56,7 @@ def test_payment_before_posting_reduces_the_cost_row(client, property_record):
 
     run_auto_post(client)
 
-    assert list_posted(client) == [REDUCED_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [REDUCED_COSTS, FEBRUARY_RENT]
 
 
 @pytest.mark.parametrize(
@@ -67,13 +67,13 @@ def test_bill_outside_the_monthly_costs_leaves_the_cost_row(client, property_rec
 
     pay_bill(client, create_bill(client, property_record, **fields))
 
-    assert FEBRUARY_COSTS in list_posted(client)
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
 
 
 def test_payment_above_the_costs_removes_the_cost_row(client, bill):
     pay_bill(client, bill | {"amount": "5000"})
 
-    assert list_posted(client) == [FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_RENT]
 
 
 def test_undone_payment_restores_the_costs_as_posted(client, property_record, bill):
@@ -82,13 +82,13 @@ def test_undone_payment_restores_the_costs_as_posted(client, property_record, bi
 
     delete_record(client, "transactions", payment)
 
-    assert FEBRUARY_COSTS in list_posted(client)
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
 
 
 def test_payment_moved_to_another_month_restores_the_cost_row(client, bill):
     update_record(client, "transactions", pay_bill(client, bill), date="2027-01-30")
 
-    assert FEBRUARY_COSTS in list_posted(client)
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
 
 
 def test_excluding_a_paid_bill_restores_the_cost_row(client, bill):
@@ -96,7 +96,7 @@ def test_excluding_a_paid_bill_restores_the_cost_row(client, bill):
 
     update_record(client, "recurring-bills", bill, includedInMonthlyCosts=False)
 
-    assert FEBRUARY_COSTS in list_posted(client)
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
 
 
 def test_new_frequency_leaves_earlier_payments_counted_once(client, bill):
@@ -105,7 +105,7 @@ def test_new_frequency_leaves_earlier_payments_counted_once(client, bill):
 
     update_record(client, "recurring-bills", bill, frequency="annual")
 
-    assert REDUCED_COSTS in list_posted(client)
+    assert REDUCED_COSTS in list_posted_amounts(client)
 
 
 def test_edited_cost_row_is_not_recomputed(client, bill):
@@ -113,7 +113,7 @@ def test_edited_cost_row_is_not_recomputed(client, bill):
 
     pay_bill(client, bill)
 
-    assert ("2027-02-01", "expense", "3500.00") in list_posted(client)
+    assert ("2027-02-01", "expense", "3500.00") in list_posted_amounts(client)
 
 
 def test_deleted_cost_row_is_not_restored_by_a_payment(client, bill):
@@ -121,7 +121,7 @@ def test_deleted_cost_row_is_not_restored_by_a_payment(client, bill):
 
     pay_bill(client, bill)
 
-    assert list_posted(client) == [FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [FEBRUARY_RENT]
 
 
 def test_restored_property_keeps_its_reduced_cost_row(client, property_record, bill):
@@ -130,7 +130,7 @@ def test_restored_property_keeps_its_reduced_cost_row(client, property_record, b
 
     update_record(client, "properties", property_record)
 
-    assert list_posted(client) == [REDUCED_COSTS, FEBRUARY_RENT]
+    assert list_posted_amounts(client) == [REDUCED_COSTS, FEBRUARY_RENT]
 
 
 def test_sale_entered_late_removes_later_estimates(client, property_record):
@@ -138,7 +138,7 @@ def test_sale_entered_late_removes_later_estimates(client, property_record):
 
     update_record(client, "properties", property_record, saleDate="2027-01-20")
 
-    assert list_posted(client) == []
+    assert list_posted_amounts(client) == []
 
 
 @pytest.mark.parametrize(
@@ -157,7 +157,7 @@ def test_only_booking_income_replaces_short_term_rent(
 
     add_booking_row(services, client, property_record, kind)
 
-    assert list_posted(client) == expected_rows
+    assert list_posted_amounts(client) == expected_rows
 
 
 def test_booking_income_before_posting_prevents_the_rent_row(client, services):
@@ -165,7 +165,7 @@ def test_booking_income_before_posting_prevents_the_rent_row(client, services):
 
     run_auto_post(client)
 
-    assert list_posted(client) == [FEBRUARY_COSTS]
+    assert list_posted_amounts(client) == [FEBRUARY_COSTS]
 
 
 def test_removed_booking_income_posts_the_rent_row(client, services):
@@ -175,4 +175,4 @@ def test_removed_booking_income_posts_the_rent_row(client, services):
     with begin_write(services, row.user_id) as writer:
         delete_row(writer, writer.find_row(Transaction, row.id), writer.now)
 
-    assert FEBRUARY_RENT in list_posted(client)
+    assert FEBRUARY_RENT in list_posted_amounts(client)

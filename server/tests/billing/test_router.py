@@ -5,11 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support import NOW, build_owner, get_field_errors
-
-
-def get_profile(client):
-    return client.get("/profile").json()
+from tests.support import NOW, build_owner, get_field_errors, get_profile
 
 
 def encode_event(client, **fields):

@@ -33,18 +33,16 @@ def test_confirmed_booking_posts_gross_income_and_fee(client, booking):
     assert get_amounts_by_kind(client) == POSTED_AMOUNTS
 
 
-def test_income_is_dated_at_check_in_and_linked(client, booking):
-    [income] = [
-        row
-        for row in list_live_records(client, "transactions")
-        if row["id"] == booking["transactionId"]
-    ]
+def test_transactions_are_dated_at_check_in(client, booking):
+    assert {row["date"] for row in list_live_records(client, "transactions")} == {"2026-12-30"}
 
-    assert (income["date"], income["source"], income["sourceRef"]) == (
-        "2026-12-30",
-        "booking",
-        booking["id"],
-    )
+
+def test_income_and_booking_refer_to_each_other(client, booking):
+    rows_by_id = {row["id"]: row for row in list_live_records(client, "transactions")}
+
+    income = rows_by_id[booking["transactionId"]]
+
+    assert (income["source"], income["sourceRef"]) == ("booking", booking["id"])
 
 
 def test_edited_amounts_update_the_transactions(client, booking):

@@ -9,7 +9,7 @@ from tests.calendar_links.support import (
     list_bookings,
     sync_body,
 )
-from tests.support import get_field_errors, update_record
+from tests.support import get_field_errors, set_subscription, update_record
 
 FEED = build_feed(build_entry())
 
@@ -108,7 +108,7 @@ def test_job_skips_a_sold_property(client, property_record, link):
 
 
 def test_job_skips_a_lapsed_account(client, link):
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     run_sync_job(client)
 

@@ -7,7 +7,13 @@ from sqlalchemy import text
 from websockets.sync.client import connect
 
 from tests.calendar_links.support import create_link
-from tests.support import build_owner, create_owner, create_property, list_live_records
+from tests.support import (
+    build_owner,
+    create_owner,
+    create_property,
+    list_live_records,
+    set_subscription,
+)
 
 WRITE_COUNT = 200
 MESSAGE_TIMEOUT_SECONDS = 20
@@ -69,7 +75,7 @@ def test_write_to_one_process_reaches_a_socket_on_the_other(servers):
 
 def test_job_started_on_both_processes_posts_once(servers):
     client = servers[0].client
-    client.put("/dev/subscription", json={"status": "active"})
+    set_subscription(client, "active")
     client.put("/dev/clock", json={"now": "2027-01-08T10:00:00Z"})
     create_property(client, create_owner(client), autoPostMonthly=True, monthlyRent="15000")
     for server in servers:

@@ -1,12 +1,4 @@
-from sqlalchemy import update
-
-from deedbook.accounts.models import Account
 from tests.support import create_record, sign_in
-
-
-def set_account_fields(services, email, **fields):
-    with services.database.begin() as session:
-        session.execute(update(Account).filter_by(email=email).values(**fields))
 
 
 def create_post(client, body="How do you budget for repairs?"):

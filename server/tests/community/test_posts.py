@@ -2,13 +2,12 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from deedbook.community import queries
 from deedbook.community.schemas import MAX_BODY_LENGTH
 from deedbook.community.service import POST_QUOTA
 from tests.community.support import create_comment, create_post, list_items
-from tests.support import NOW, get_field_errors
+from tests.support import NOW, count_statements, get_field_errors, set_subscription
 
 
 def test_feed_shows_display_name_and_no_email(client, other_client):
@@ -59,16 +58,8 @@ def test_feed_counts_comments_without_listing_them(client, other_client):
 def test_feed_page_takes_one_query_after_authentication(engine, client, post_count):
     for _ in range(post_count):
         create_comment(client, create_post(client))
-    statements = []
 
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    list_items(client)
-    event.remove(engine, "before_cursor_execute", record_statement)
-
-    assert len(statements) == 2
+    assert count_statements(engine, lambda: list_items(client)) == 2
 
 
 def test_repeated_request_creates_one_post(client):
@@ -129,7 +120,7 @@ def test_rate_limit_resets_in_next_hour(services, client):
 
 def test_posting_without_subscription_returns_402(client):
     post = create_post(client)
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     for path in ["/posts", f"/posts/{post['id']}/comments"]:
         assert client.post(path, json={"body": "Hello"}).status_code == 402

@@ -10,6 +10,7 @@ from tests.community.support import (
     report_post,
     sign_in_reporters,
 )
+from tests.support import set_subscription
 
 
 @pytest.fixture
@@ -60,7 +61,7 @@ def test_reporting_own_post_returns_403(client, post):
 
 
 def test_reporting_needs_no_subscription(other_client, post):
-    other_client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(other_client, "none")
 
     report_post(other_client, post)
 

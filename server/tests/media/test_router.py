@@ -6,7 +6,13 @@ import httpx
 import pytest
 
 from deedbook.media.schemas import MAX_FILE_BYTES
-from tests.support import get_field_errors, list_media_files, post_media, upload_media
+from tests.support import (
+    get_field_errors,
+    list_media_files,
+    post_media,
+    set_subscription,
+    upload_media,
+)
 
 CHUNK = b"x" * 1024 * 1024
 
@@ -52,14 +58,14 @@ def test_download_requires_a_token(client, anonymous_client):
 
 
 def test_upload_without_subscription_returns_402(client):
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     assert post_media(client, b"photo").status_code == 402
 
 
 def test_download_works_without_subscription(client):
     media_id = upload_media(client)
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     assert client.get(f"/media/{media_id}").status_code == 200
 

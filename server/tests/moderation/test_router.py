@@ -5,10 +5,9 @@ from tests.community.support import (
     hide_by_reports,
     list_items,
     report_post,
-    set_account_fields,
     sign_in_reporters,
 )
-from tests.support import sign_in
+from tests.support import set_account_fields, sign_in
 
 PENDING_PATH = "/moderation/posts"
 HIDDEN_PATH = "/moderation/posts?queue=hidden"

@@ -1,15 +1,15 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
-from sqlalchemy import event
-
 from tests.support import (
     build_owner,
     build_transaction,
+    count_statements,
     create_owner,
     get_field_errors,
     issue_timestamp,
     list_live_records,
+    set_subscription,
     update_record,
 )
 
@@ -83,22 +83,16 @@ def test_list_above_500_records_returns_422(client):
 
 
 def test_list_statement_count_is_independent_of_its_length(client, engine, property_record):
-    def count_statements(record_count):
-        statements = []
-
-        def record_statement(connection, cursor, statement, *arguments):
-            statements.append(statement)
-
+    def put_transactions(record_count):
         records = [build_transaction(property_record) for _ in range(record_count)]
-        event.listen(engine, "before_cursor_execute", record_statement)
         client.put("/transactions", json=records).raise_for_status()
-        event.remove(engine, "before_cursor_execute", record_statement)
-        return len(statements)
 
-    assert count_statements(200) == count_statements(2)
+    expected_count = count_statements(engine, lambda: put_transactions(2))
+
+    assert count_statements(engine, lambda: put_transactions(200)) == expected_count
 
 
 def test_write_without_subscription_returns_402(client):
-    client.put("/dev/subscription", json={"status": "none"})
+    set_subscription(client, "none")
 
     assert client.post("/owners", json=build_owner()).status_code == 402

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatCount } from '@/domain/text';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useRejectedCount, useWaitingCount } from '@/hooks/sync/useSyncStatus';
+import { useRejectedCount, useUnsentCount } from '@/hooks/sync/useSyncStatus';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useShowToast } from '@/hooks/useToast';
 
@@ -13,7 +13,7 @@ export function SignOutRow() {
   const { email } = useProfile();
   const showToast = useShowToast();
   const sheet = useDisclosure();
-  const unsentCount = useWaitingCount() + useRejectedCount();
+  const localChangeCount = useUnsentCount() + useRejectedCount();
 
   const signOut = (): Promise<void> =>
     account
@@ -27,13 +27,13 @@ export function SignOutRow() {
         <ConfirmSheet
           title="Sign out?"
           message={
-            unsentCount > 0
-              ? `Signing out now loses ${formatCount(unsentCount, 'change')} that only this phone has. Sync first to keep everything.`
+            localChangeCount > 0
+              ? `Signing out now loses ${formatCount(localChangeCount, 'change')} that only this phone has. Sync first to keep everything.`
               : 'Your records are removed from this phone and stay safe in your account.'
           }
           actions={[
             {
-              label: unsentCount > 0 ? 'Sign out and lose changes' : 'Sign out',
+              label: localChangeCount > 0 ? 'Sign out and lose changes' : 'Sign out',
               variant: 'destructive',
               onPress: signOut,
             },

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { maskAccountNumber } from '@/domain/bills/labels';
 import type { RecurringBill } from '@/lib/api/types';
 
-// Below this width, in points at the default text size, a bill's row has room for the icon only.
+// Below this width, in points at the default text size, only the icon fits in a bill's row.
 const MIN_LABELLED_WIDTH = 384;
 
 export function BankingButton({ bill, onPress }: { bill: RecurringBill; onPress: () => void }) {

@@ -6,7 +6,7 @@ import { useRecords } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { Draft } from '@/lib/api/types';
 
-/** Why a booking needs a look: its review reason, and any stay that has the same nights. */
+/** A booking's review reason, and any stay that has the same nights. */
 export function BookingNotices({ booking }: { booking: Draft<'bookings'> }) {
   const today = useToday();
   const repeatedStay = findRepeatedStay(booking, useRecords('bookings'));

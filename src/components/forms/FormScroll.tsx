@@ -8,7 +8,7 @@ import {
 import { FormScrollContext, type FormScrollRefs } from '@/hooks/forms/useChoiceField';
 
 const FOOTER_HEIGHT = 76;
-// Room under the focused field for its error.
+// Space under the focused field for its error.
 const ERROR_HEIGHT = 36;
 
 /** Lets a field with an error scroll into view. */

@@ -35,13 +35,13 @@ function UndoAndCloseButton({ batch }: Pick<ImportPlan, 'batch'>) {
 }
 
 function SyncProgress({ writeCount }: { writeCount: number }) {
-  const waitingCount = useAppSelector(({ records }) => Math.min(writeCount, records.outbox.length));
-  if (waitingCount === 0) return null;
+  const unsentCount = useAppSelector(({ records }) => Math.min(writeCount, records.outbox.length));
+  if (unsentCount === 0) return null;
   return (
     <>
-      <ProgressBar label="Synced" pct={(1 - waitingCount / writeCount) * 100} />
+      <ProgressBar label="Synced" pct={(1 - unsentCount / writeCount) * 100} />
       <Text variant="caption" color="muted" className="text-center">
-        Saved on this phone · {groupDigits(waitingCount)} left to sync
+        Saved on this phone · {groupDigits(unsentCount)} left to sync
       </Text>
     </>
   );

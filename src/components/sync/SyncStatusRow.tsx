@@ -10,21 +10,21 @@ import {
   useIsOnline,
   useRejectedCount,
   useSyncFailure,
-  useWaitingCount,
+  useUnsentCount,
 } from '@/hooks/sync/useSyncStatus';
 import { useServices } from '@/hooks/useServices';
 
 function useSyncHeadline(): ListRowProps {
   const isOnline = useIsOnline();
   const failure = useSyncFailure();
-  const waitingCount = useWaitingCount();
+  const unsentCount = useUnsentCount();
   const rejectedCount = useRejectedCount();
 
-  if (waitingCount > 0)
+  if (unsentCount > 0)
     return {
       icon: CloudUpload,
       tone: 'accent',
-      title: `${formatCount(waitingCount, 'change')} waiting to sync`,
+      title: `${formatCount(unsentCount, 'change')} waiting to sync`,
     };
   if (rejectedCount > 0)
     return { icon: CircleAlert, tone: 'negative', title: 'Sync needs your attention' };

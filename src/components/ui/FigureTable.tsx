@@ -29,7 +29,7 @@ interface FigureTableProps {
 
 const getMaxLength = (texts: string[]): number => Math.max(...texts.map((text) => text.length));
 
-/** A table for use in a card. Figures that need more room get a smaller size, and then scroll sideways. */
+/** A table for use in a card. Figures that need more width get a smaller size, and then scroll sideways. */
 export function FigureTable({ labelHeading, headings, rows }: FigureTableProps) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const hasLabelColumn = labelHeading !== undefined;

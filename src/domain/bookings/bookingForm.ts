@@ -7,12 +7,11 @@ import {
   type IsoDate,
 } from '@/domain/dates/calendar';
 import {
-  defineAmountField,
   defineDateField,
+  defineDecimalAmountField,
   requireValue,
   toAmountInput,
 } from '@/domain/forms/fields';
-import { toDecimal } from '@/domain/money/cents';
 import type { Draft } from '@/lib/api/types';
 
 // Platforms take bookings, and publish closures, further ahead than a transaction may be dated.
@@ -24,9 +23,7 @@ export function createBookingFormSchema(today: IsoDate) {
     defineDateField(maxDate, `Choose a date within ${MAX_YEARS_AHEAD} years.`),
     'Choose a date.',
   );
-  const amount = defineAmountField().transform((cents) =>
-    cents === null ? null : toDecimal(cents),
-  );
+  const amount = defineDecimalAmountField();
   return z
     .object({
       propertyId: z.string().min(1, 'Choose a property.'),

@@ -45,7 +45,7 @@ export function listPurchaseTaxes(selection: DutySelection): PurchaseTax[] {
   return [...listDuties(selection), ...(getScale(selection).otherTaxes ?? [])];
 }
 
-export function calculateFee(scale: FeeScale, amountCents: number): number {
+function calculateFee(scale: FeeScale, amountCents: number): number {
   const band = findBand(scale.bands, amountCents);
   if (!band) return 0;
   const { above, amount = 0, ratePct = 0, step } = band;

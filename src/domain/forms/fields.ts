@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { getMaxRecordDate, isValidDate, MIN_DATE, type IsoDate } from '@/domain/dates/calendar';
 import { MONTH_NAMES } from '@/domain/dates/formatDate';
-import { MAX_AMOUNT_CENTS, toCents } from '@/domain/money/cents';
+import { MAX_AMOUNT_CENTS, toCents, toDecimal } from '@/domain/money/cents';
 import { formatAmountInput } from '@/domain/money/formatMoney';
 import { describeInvalidAmount, parseAmount, parseNumber } from '@/domain/money/parseAmount';
 
@@ -68,6 +68,11 @@ export function defineAmountField(): FieldSchema<number | null> {
     if (cents === null) return rejectInput(context, describeInvalidAmount(text));
     return cents > MAX_AMOUNT_CENTS ? rejectInput(context, 'That amount is too large.') : cents;
   });
+}
+
+/** Gives the API's decimal string, or null for an empty field. */
+export function defineDecimalAmountField(): FieldSchema<string | null> {
+  return defineAmountField().transform((cents) => (cents === null ? null : toDecimal(cents)));
 }
 
 export function definePositiveAmountField(): FieldSchema<number> {

@@ -43,7 +43,7 @@ export function listHeldProperties(
 }
 
 /** A record without a term uses the typical term of the country that issues its currency. */
-export function getBondTermMonths({ bondTermMonths, currency }: BondTerms): number {
+function getBondTermMonths({ bondTermMonths, currency }: BondTerms): number {
   return bondTermMonths ?? getIssuingCountry(currency).typicalBondTermYears * MONTHS_PER_YEAR;
 }
 

@@ -4,6 +4,7 @@ import { CURRENCY_CODES } from '@/constants/currencies';
 import { countWholeMonths, MONTHS_PER_YEAR, type IsoDate } from '@/domain/dates/calendar';
 import {
   defineAmountField,
+  defineDecimalAmountField,
   defineNumberField,
   definePastDateField,
   defineRecordDateField,
@@ -29,9 +30,7 @@ const bondTermsSchema = z.object({
     (years) => Math.round((years ?? 0) * MONTHS_PER_YEAR) || null,
   ),
   bondRepaymentType: z.enum(['repayment', 'interest_only']),
-  bondPaymentOverride: defineAmountField().transform((cents) =>
-    cents === null ? null : toDecimal(cents),
-  ),
+  bondPaymentOverride: defineDecimalAmountField(),
 });
 
 function hasRequiredTerm(terms: BondTerms): boolean {

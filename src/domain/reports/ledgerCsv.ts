@@ -5,16 +5,7 @@ import type { Transaction } from '@/lib/api/types';
 import { addFormulaGuard } from './formulaGuard';
 import type { ReportContext } from './reportContext';
 
-export const CSV_COLUMNS = [
-  'date',
-  'property',
-  'owner',
-  'kind',
-  'category',
-  'amount',
-  'currency',
-  'note',
-];
+const CSV_COLUMNS = ['date', 'property', 'owner', 'kind', 'category', 'amount', 'currency', 'note'];
 
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -12,7 +12,7 @@ export interface Report {
 }
 
 export const A4: PaperSize = { widthPt: 595, heightPt: 842 };
-export const LETTER: PaperSize = { widthPt: 612, heightPt: 792 };
+const LETTER: PaperSize = { widthPt: 612, heightPt: 792 };
 export const PAGE_MARGIN_PT = 40;
 
 export function getPaperSize(country: CountryCode): PaperSize {

@@ -6,10 +6,10 @@ import type { CollectionName, SyncedRecord } from '@/lib/api/types';
 import { savedRecordChanged } from '@/store/viewSlice';
 import { useAppSelector, useRecord } from './useRecords';
 
-interface FilteredList<Record> {
-  isListed: (record: Record) => boolean;
+interface FilteredList<Item> {
+  isListed: (record: Item) => boolean;
   /** Changes the filters so that they match record. */
-  revealRecord: (record: Record) => void;
+  revealRecord: (record: Item) => void;
 }
 
 /** Reports once that a list's filters exclude the record that a form has just saved. */

@@ -19,7 +19,7 @@ export function useSyncFailure(): SyncFailure | null {
 }
 
 /** Counts queued writes, and files that the server does not have yet. */
-export function useWaitingCount(): number {
+export function useUnsentCount(): number {
   return useAppSelector((state) => state.records.outbox.length + selectUploadCount(state));
 }
 
