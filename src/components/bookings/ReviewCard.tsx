@@ -51,7 +51,7 @@ export const ReviewCard = memo(function ReviewCard({ booking }: { booking: Booki
       <View className="flex-row flex-wrap gap-2">
         <Button
           isCompact
-          className="flex-auto"
+          className="flex-auto max-[359px]:w-full"
           label={booking.amount ? 'Check amount' : 'Add amount'}
           onPress={() => navigate('BookingForm', { draft: { ...booking, status: 'confirmed' } })}
         />

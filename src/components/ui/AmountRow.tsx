@@ -36,7 +36,7 @@ export function AmountRow({
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="bodyMedium" numberOfLines={1} className="min-w-[40%] flex-1">
+          <Text variant="bodyMedium" numberOfLines={2} className="min-w-[40%] flex-1">
             {title}
           </Text>
           {amount}
