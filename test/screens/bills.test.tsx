@@ -88,6 +88,14 @@ it('keeps locked details when the form is saved', async () => {
   ]);
 });
 
+it('reads 1,840 with a digit deleted as 184', async () => {
+  const { server } = await openBills();
+  await pressButton(/Monthly · Oak House/);
+  await fillFields({ Amount: '1,84' });
+  await pressButton('Save bill');
+  expect(server.listRecords('recurringBills')).toMatchObject([{ amount: '184.00' }]);
+});
+
 it('does not export an account with banking details without an unlock', async () => {
   const { sharing } = await openBills('cancelled');
   await openTab('More');

@@ -46,6 +46,21 @@ it('shows an edit in the list', async () => {
   expect(screen.getByText('−R 99.50')).toBeOnTheScreen();
 });
 
+it('reads 1,250 with its last digit deleted as 125', async () => {
+  await pressButton(/Repairs/);
+  await fillFields({ Amount: '1,25' });
+  await pressButton('Save expense');
+  expect(screen.getByText('−R 125.00')).toBeOnTheScreen();
+});
+
+it('keeps a typed decimal comma when a third decimal is deleted', async () => {
+  await pressButton(/Repairs/);
+  await fillFields({ Amount: '12,505' });
+  await fillFields({ Amount: '12,50' });
+  await pressButton('Save expense');
+  expect(screen.getByText('−R 12.50')).toBeOnTheScreen();
+});
+
 it('restores a deleted transaction on Undo', async () => {
   await pressButton(/Repairs/);
   await pressButton('Delete');

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { CURRENCIES } from '@/constants/currencies';
 import { normalizeAmountInput } from '@/domain/forms/fields';
+import { useAmountEdit } from '@/hooks/forms/useAmountEdit';
 import type { FieldProps } from '@/hooks/forms/useChoiceField';
 import { useTheme } from '@/hooks/useTheme';
 import type { Currency } from '@/lib/api/types';
@@ -28,6 +29,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
   const { palette } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, disabled } = field;
+  const applyAmountEdit = useAmountEdit(value);
 
   return (
     <View className="items-center">
@@ -51,7 +53,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
             aria-label={label}
             value={value}
             readOnly={disabled}
-            onChangeText={onChange}
+            onChangeText={(text) => onChange(applyAmountEdit(text))}
             onBlur={() => onChange(normalizeAmountInput(value))}
             autoFocus={autoFocus}
             inputMode="decimal"

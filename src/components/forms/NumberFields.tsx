@@ -1,7 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { CURRENCIES } from '@/constants/currencies';
-import { normalizeAmountInput } from '@/domain/forms/fields';
 import type { Currency } from '@/lib/api/types';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -28,7 +27,7 @@ export function AmountField<Values extends FieldValues, Output>({
   return (
     <NumberField
       prefix={CURRENCIES[currency].prefix.trim()}
-      formatOnBlur={normalizeAmountInput}
+      isAmount
       selectTextOnFocus
       {...props}
     />

@@ -3,6 +3,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { normalizeAmountInput } from '@/domain/forms/fields';
+import { useAmountEdit } from '@/hooks/forms/useAmountEdit';
 import type { FieldProps } from '@/hooks/forms/useChoiceField';
 import { useTheme } from '@/hooks/useTheme';
 import { FieldFrame, getInputBoxClass } from './FieldFrame';
@@ -26,7 +28,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   suffix?: string;
   /** The last text field's return key closes the keyboard; the others move the focus on. */
   isLast?: boolean;
-  formatOnBlur?: (text: string) => string;
+  /** An amount's digits are grouped on blur. */
+  isAmount?: boolean;
 }
 
 const NEXT_KEY_PROPS: TextInputProps = {
@@ -44,7 +47,7 @@ export function TextField<Values extends FieldValues, Output>({
   prefix,
   suffix,
   isLast,
-  formatOnBlur,
+  isAmount,
   onEdit,
   selectTextOnFocus,
   ...inputProps
@@ -52,17 +55,18 @@ export function TextField<Values extends FieldValues, Output>({
   const { palette } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur, disabled } = field;
+  const applyAmountEdit = useAmountEdit(value);
   const [isFocused, setIsFocused] = useState(false);
   const errorMessage = fieldState.error?.message;
 
   function handleChange(text: string): void {
-    onChange(text);
+    onChange(isAmount ? applyAmountEdit(text) : text);
     onEdit?.();
   }
 
   function handleBlur(): void {
     setIsFocused(false);
-    if (formatOnBlur) onChange(formatOnBlur(value));
+    if (isAmount) onChange(normalizeAmountInput(value));
     onBlur();
   }
 

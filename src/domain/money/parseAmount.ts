@@ -54,3 +54,17 @@ export function parseNumber(text: string): number | null {
     .replace(MINUS_SIGN, '-');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(digits) ? Number(digits) : null;
 }
+
+function differsByOneDigit(longerText: string, shorterText: string): boolean {
+  return [...longerText.matchAll(/\d/g)].some(
+    ({ index }) => longerText.slice(0, index) + longerText.slice(index + 1) === shorterText,
+  );
+}
+
+/** Without this, deleting a digit of "1,250" would leave "1,25", which has a decimal comma. */
+export function removeStaleGrouping(previousText: string, text: string): string {
+  const wasGrouped = /^\d{1,3}(,\d{3})+(\.\d{2})?$/.test(previousText);
+  const isDigitEdit =
+    differsByOneDigit(previousText, text) || differsByOneDigit(text, previousText);
+  return wasGrouped && isDigitEdit ? text.replaceAll(',', '') : text;
+}
