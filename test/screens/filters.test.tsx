@@ -36,6 +36,12 @@ async function addExpense(propertyId: string, date: string) {
   await pressButton('Save expense');
 }
 
+async function addContact(name: string) {
+  await pressButton('Add contact');
+  await fillFields({ Name: name });
+  await pressButton('Save contact');
+}
+
 beforeEach(async () => {
   await renderApp(
     new MemoryServer({
@@ -137,4 +143,16 @@ it('offers to show a property saved for another owner', async () => {
   await pressButton('Save property');
   await pressButton('Show');
   expect(screen.getByText('Elm Cottage')).toBeOnTheScreen();
+});
+
+it('clears the search text to show a contact that it hides', async () => {
+  await openTab('More');
+  await pressButton(/^Contacts/);
+  await addContact('City Plumbing');
+  await fillFields({ 'Search contacts': 'painter' });
+  await screen.findByText('No matching contacts');
+  await addContact('Bright Electrical');
+  await pressButton('Show');
+  expect(screen.getByText('Bright Electrical')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search contacts')).toHaveDisplayValue('');
 });
