@@ -14,7 +14,7 @@ from deedbook.ids import derive_id
 from deedbook.properties.models import Property
 from deedbook.properties.service import get_owner_id_on
 from deedbook.recurring_bills.models import RecurringBill
-from deedbook.schemas import UNIX_EPOCH, ZERO_AMOUNT
+from deedbook.schemas import ZERO_AMOUNT
 from deedbook.sync.tombstones import delete_row, restore_row
 from deedbook.sync.writer import AccountWriter
 from deedbook.transactions.models import Transaction, TransactionKind
@@ -55,6 +55,7 @@ def sum_actual_amounts(writer: AccountWriter, estimates: Sequence[MonthlyEstimat
         RecurringBill.id == Transaction.source_ref,
         RecurringBill.included_in_monthly_costs,
         (RecurringBill.frequency == "monthly") | (Transaction.date <= RecurringBill.monthly_until),
+        RecurringBill.monthly_since.is_(None) | (Transaction.date >= RecurringBill.monthly_since),
     )
     is_payment = (Transaction.source == "bill") & (Transaction.kind == "expense") & is_included_bill
     is_booking_income = (Transaction.source == "booking") & (Transaction.kind == "income")
@@ -97,7 +98,8 @@ def store_transaction(
     """Leaves a row that the member has edited or deleted as it is. amount=0 removes the row."""
     transaction_id = derive_transaction_id(estimate, kind)
     row = writer.find_row(Transaction, transaction_id)
-    if row is not None and row.updated_at != UNIX_EPOCH:
+    # Only a phone's delete sets deleted_at and updated_at to the same value.
+    if row is not None and (row.is_estimate_edited or row.deleted_at == row.updated_at):
         return
     if amount == 0:
         if row is not None and row.deleted_at is None:

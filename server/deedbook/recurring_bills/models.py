@@ -38,5 +38,7 @@ class RecurringBill(SyncedRow):
     next_due: Mapped[date]
     active: Mapped[bool]
     included_in_monthly_costs: Mapped[bool]
+    # The day from which frequency is monthly, if it had another before. Not part of the record.
+    monthly_since: Mapped[date | None]
     # The day on which frequency last changed from monthly. Not part of the record.
     monthly_until: Mapped[date | None]

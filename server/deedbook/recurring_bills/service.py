@@ -22,6 +22,9 @@ class RecurringBillCollection(Collection[RecurringBill, RecurringBillWrite, Recu
             values |= get_inherited_values(property_row)
         if row and row.frequency == "monthly" and write.frequency != "monthly":
             values["monthly_until"] = writer.today
+        was_never_monthly = row and row.frequency != "monthly" and row.monthly_until is None
+        if was_never_monthly and write.frequency == "monthly":
+            values["monthly_since"] = min(writer.today, write.next_due)
         return values
 
 

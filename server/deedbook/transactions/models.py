@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from deedbook.schemas import Currency
 from deedbook.sync.models import OnDelete, SyncedRow, build_table_args
@@ -33,3 +33,5 @@ class Transaction(SyncedRow):
     source_ref: Mapped[UUID | None]
     receipt_media_id: Mapped[UUID | None]
     receipt_mime: Mapped[ReceiptMime | None]
+    # True once the member has changed a field of an auto-posted row. Not part of the record.
+    is_estimate_edited: Mapped[bool] = mapped_column(default=False)

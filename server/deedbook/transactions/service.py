@@ -5,7 +5,7 @@ from deedbook.owners.models import Owner
 from deedbook.properties.models import Property
 from deedbook.properties.service import get_owner_id_on
 from deedbook.sync.collection import Collection
-from deedbook.sync.writer import AccountWriter
+from deedbook.sync.writer import AccountWriter, get_changed_values
 from deedbook.transactions.models import Transaction
 from deedbook.transactions.schemas import TransactionRecord, TransactionWrite
 
@@ -28,6 +28,8 @@ class TransactionCollection(Collection[Transaction, TransactionWrite, Transactio
             values["owner_id"] = get_owner_id_on(property_row, write.date)
         if row is not None and not is_imported_again(write, row):
             values |= {"source": row.source, "source_ref": row.source_ref}
+        if row is not None and row.source == "auto_monthly" and get_changed_values(row, values):
+            values["is_estimate_edited"] = True
         return values
 
     def validate_write(

@@ -108,6 +108,36 @@ def test_new_frequency_leaves_earlier_payments_counted_once(client, bill):
     assert REDUCED_COSTS in list_posted_amounts(client)
 
 
+def test_annual_payment_stays_outside_the_costs_after_a_change_to_monthly(client, property_record):
+    annual_bill = create_bill(client, property_record, frequency="annual")
+    pay_bill(client, annual_bill)
+    run_auto_post(client, "2027-02-20T00:00:00Z")
+
+    update_record(client, "recurring-bills", annual_bill, frequency="monthly", nextDue="2028-02-05")
+
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
+
+
+def test_payment_reduces_a_cost_row_that_undo_restored(client, bill):
+    cost_row = list_posted_records(client)[0]
+    delete_record(client, "transactions", cost_row)
+    update_record(client, "transactions", cost_row)
+
+    pay_bill(client, bill)
+
+    assert REDUCED_COSTS in list_posted_amounts(client)
+
+
+def test_undo_restores_a_cost_row_less_the_payments_since(client, bill):
+    cost_row = list_posted_records(client)[0]
+    delete_record(client, "transactions", cost_row)
+    pay_bill(client, bill)
+
+    update_record(client, "transactions", cost_row)
+
+    assert REDUCED_COSTS in list_posted_amounts(client)
+
+
 def test_edited_cost_row_is_not_recomputed(client, bill):
     update_record(client, "transactions", list_posted_records(client)[0], amount="3500")
 
