@@ -1,14 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, signIn } from '../support/account';
 import { chooseRadio, fillFields, getText, pressButton } from '../support/app';
-import { addReports, createPost, MARKUP, openMoreRow } from '../support/community';
+import { addReports, createPost, MARKUP, launchAtMoreRow } from '../support/community';
 
 test('acceptance 12: a post with three reports leaves the feed and enters the moderator queue', async ({
   page,
 }) => {
   const post = await createPost('Buy my course');
   await addReports(post, 2);
-  await openMoreRow(page, await createAccount(), /^Community/);
+  await launchAtMoreRow(page, await createAccount(), 'Community');
   await expect(getText(page, post.body)).toBeVisible();
 
   await pressButton(page, /^Report post/);
@@ -16,7 +16,7 @@ test('acceptance 12: a post with three reports leaves the feed and enters the mo
   await pressButton(page, 'Send report');
   await expect(getText(page, post.body)).toBeHidden();
 
-  await openMoreRow(page, await signIn('moderator@example.com'), /^Moderation/);
+  await launchAtMoreRow(page, await signIn('moderator@example.com'), 'Moderation');
   await expect(getText(page, post.body)).toBeVisible();
   await expect(getText(page, '3 reports on this post')).toBeVisible();
 });
@@ -24,7 +24,7 @@ test('acceptance 12: a post with three reports leaves the feed and enters the mo
 test('a restored post returns to the feed', async ({ page }) => {
   const post = await createPost('Is a fixed rate worth it?');
   await addReports(post, 3);
-  await openMoreRow(page, await signIn('moderator@example.com'), /^Moderation/);
+  await launchAtMoreRow(page, await signIn('moderator@example.com'), 'Moderation');
 
   await pressButton(page, /^Restore/);
   await expect(getText(page, post.body)).toBeHidden();
@@ -35,7 +35,7 @@ test('a restored post returns to the feed', async ({ page }) => {
 });
 
 test('a member posts, comments and deletes the post', async ({ page }) => {
-  await openMoreRow(page, await createAccount(), /^Community/);
+  await launchAtMoreRow(page, await createAccount(), 'Community');
   await pressButton(page, 'New post');
   await fillFields(page, { 'Your post': 'Who manages their own flats?' });
   await pressButton(page, 'Post');
@@ -55,7 +55,7 @@ test('scrolling loads the following pages', async ({ page }) => {
   const oldestPost = await createPost('An older question');
   const account = await createAccount();
   await account.client.post('/dev/posts', null, { params: { post_count: 45 } });
-  await openMoreRow(page, account, /^Community/);
+  await launchAtMoreRow(page, account, 'Community');
 
   await expect(async () => {
     await page.mouse.wheel(0, 700);
@@ -66,14 +66,14 @@ test('scrolling loads the following pages', async ({ page }) => {
 test('markup in a post stays text', async ({ page }) => {
   await createPost(MARKUP);
 
-  await openMoreRow(page, await createAccount(), /^Community/);
+  await launchAtMoreRow(page, await createAccount(), 'Community');
 
   await expect(getText(page, MARKUP)).toBeVisible();
   await expect(page).not.toHaveTitle('executed');
 });
 
 test('the feed shows an offline notice and refreshes on reconnect', async ({ page, context }) => {
-  await openMoreRow(page, await createAccount(), /^Community/);
+  await launchAtMoreRow(page, await createAccount(), 'Community');
   await context.setOffline(true);
   await expect(getText(page, /Posts need a connection/)).toBeVisible();
   const post = await createPost('Posted while you were away');

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createAccount } from '../support/account';
 import { fillFields, getText, pressButton } from '../support/app';
-import { MARKUP, openMoreRow } from '../support/community';
+import { MARKUP, launchAtMoreRow } from '../support/community';
 import { CONSOLE_URL, openConsole } from '../support/console';
 
 async function publishArticle(page: Page, title: string, body: string) {
@@ -20,17 +20,17 @@ async function publishArticle(page: Page, title: string, body: string) {
 test('a published article appears in its country only', async ({ page }) => {
   await publishArticle(page, 'Registering a tenancy', 'Register it every year.');
 
-  await openMoreRow(page, await createAccount('IE'), /^Learn/);
+  await launchAtMoreRow(page, await createAccount('IE'), 'Learn');
   await expect(getText(page, 'Registering a tenancy')).toBeVisible();
 
-  await openMoreRow(page, await createAccount('ZA'), /^Learn/);
+  await launchAtMoreRow(page, await createAccount('ZA'), 'Learn');
   await fillFields(page, { 'Search guides and briefs': 'Registering a tenancy' });
   await expect(getText(page, 'No matches')).toBeVisible();
 });
 
 test('a published article opens offline', async ({ page, context }) => {
   await publishArticle(page, 'Rent reviews', '## Giving notice');
-  await openMoreRow(page, await createAccount('IE'), /^Learn/);
+  await launchAtMoreRow(page, await createAccount('IE'), 'Learn');
   await expect(getText(page, 'Rent reviews')).toBeVisible();
 
   await context.setOffline(true);
@@ -43,7 +43,7 @@ test('markup in an article stays text in the console and the app', async ({ page
   await publishArticle(page, MARKUP, MARKUP);
   await expect(page).not.toHaveTitle('executed');
 
-  await openMoreRow(page, await createAccount('IE'), /^Learn/);
+  await launchAtMoreRow(page, await createAccount('IE'), 'Learn');
   await pressButton(page, /^<img/);
 
   await expect(getText(page, MARKUP)).toHaveCount(2);

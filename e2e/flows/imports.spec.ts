@@ -12,11 +12,11 @@ import {
   chooseRadio,
   getText,
   openDashboard,
+  openMoreRow,
   openTab,
   pressButton,
 } from '../support/app';
 import { buildCsvFile, chooseImportFile, startImport } from '../support/imports';
-import { openMoreRow } from '../support/media';
 import { catchSharedFile, type SharedFile } from '../support/sharedFiles';
 
 function pollTransactions(account: TestAccount) {

@@ -1,8 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
 import { createAccount, createProperty, createRecord, listRecords } from '../support/account';
-import { chooseRadio, fillFields, getText, openDashboard, pressButton } from '../support/app';
+import {
+  chooseRadio,
+  fillFields,
+  getText,
+  openDashboard,
+  openMoreRow,
+  pressButton,
+} from '../support/app';
 import { API_URL } from '../support/environment';
-import { addItemPhoto, listPdfPhotoSizes, openMoreRow } from '../support/media';
+import { addItemPhoto, listPdfPhotoSizes } from '../support/media';
 import { catchSharedPdf } from '../support/sharedFiles';
 
 async function startInspection(page: Page, kind: string): Promise<void> {

@@ -6,17 +6,12 @@ import {
   fillFields,
   getText,
   openDashboard,
+  openMoreRow,
   openTab,
   pressButton,
 } from '../support/app';
 import { API_URL } from '../support/environment';
-import {
-  chooseFiles,
-  downloadMedia,
-  getDemoFilePath,
-  openMoreRow,
-  takePhoto,
-} from '../support/media';
+import { chooseFiles, downloadMedia, getDemoFilePath, takePhoto } from '../support/media';
 import { catchSharedFile } from '../support/sharedFiles';
 
 const SAMPLE_PDF_PATH = getDemoFilePath('sample.pdf');

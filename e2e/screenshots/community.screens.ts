@@ -2,10 +2,10 @@ import { test } from '@playwright/test';
 import { signIn } from '../support/account';
 import { chooseRadio, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { openMoreRow } from '../support/community';
+import { launchAtMoreRow } from '../support/community';
 
 test('community', async ({ page }) => {
-  await openMoreRow(page, await signIn('investor@example.com'), /^Community/);
+  await launchAtMoreRow(page, await signIn('investor@example.com'), 'Community');
   await captureScreen(page, 'community');
   await pressButton(page, 'New post');
   await captureScreen(page, 'community-post-form');
@@ -18,7 +18,7 @@ test('community', async ({ page }) => {
 });
 
 test('moderation', async ({ page, context }) => {
-  await openMoreRow(page, await signIn('moderator@example.com'), /^Moderation/);
+  await launchAtMoreRow(page, await signIn('moderator@example.com'), 'Moderation');
   await captureScreen(page, 'moderation');
   await chooseRadio(page, 'Hidden');
   await captureScreen(page, 'moderation-empty');

@@ -12,12 +12,12 @@ import {
   chooseFilter,
   chooseRadio,
   openDashboard,
+  openMoreRow,
   openTab,
   pressButton,
   selectOption,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { openMoreRow } from '../support/media';
 
 const OWNER_NAME = 'The Greater Southern Peninsula Commercial Property Trust No 2';
 const PROPERTY_NAME = 'Harbour View Waterfront Industrial and Logistics Park Unit 14';

@@ -1,8 +1,7 @@
 import { test } from '@playwright/test';
 import { createAccount, signIn } from '../support/account';
-import { chooseRadio, openDashboard, pressButton, selectOption } from '../support/app';
+import { chooseRadio, openDashboard, openMoreRow, pressButton, selectOption } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { openMoreRow } from '../support/media';
 import { catchSharedPdf, renderPdfPages } from '../support/sharedFiles';
 
 test('inspections', async ({ page }, { project }) => {

@@ -2,11 +2,11 @@ import { test } from '@playwright/test';
 import { signIn } from '../support/account';
 import { chooseRadio, fillFields, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { openMoreRow } from '../support/community';
+import { launchAtMoreRow } from '../support/community';
 import { openConsole } from '../support/console';
 
 test('learn', async ({ page, context }) => {
-  await openMoreRow(page, await signIn('investor@example.com'), /^Learn/);
+  await launchAtMoreRow(page, await signIn('investor@example.com'), 'Learn');
   await captureScreen(page, 'learn');
   await pressButton(page, /^Buying costs and the tax year/);
   await captureScreen(page, 'learn-article', 1500);

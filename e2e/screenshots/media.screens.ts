@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { createAccount, createProperty, signIn } from '../support/account';
-import { fillFields, openDashboard, openTab, pressButton } from '../support/app';
+import { fillFields, openDashboard, openMoreRow, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
-import { chooseFiles, getDemoFilePath, openMoreRow, takePhoto } from '../support/media';
+import { chooseFiles, getDemoFilePath, takePhoto } from '../support/media';
 
 test.describe('demo account', () => {
   test.beforeEach(async ({ page }) => openDashboard(page, await signIn('investor@example.com')));

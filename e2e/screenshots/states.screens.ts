@@ -1,10 +1,16 @@
 // The loading, error, offline and read-only states that the feature files do not capture.
 import { test, type Page, type Route } from '@playwright/test';
 import { createAccount, createProperty, createTransaction, signIn } from '../support/account';
-import { chooseRadio, openDashboard, openTab, pressButton, selectOption } from '../support/app';
+import {
+  chooseRadio,
+  openDashboard,
+  openMoreRow,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/app';
 import { captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
-import { openMoreRow } from '../support/media';
 
 const ONLINE_CONTENT_URL = /\/(articles|posts|advisor)\b/;
 

@@ -81,3 +81,8 @@ export async function addExpense(page: Page, amount: string): Promise<void> {
   await selectOption(page, 'Property', 'Oak House');
   await pressButton(page, 'Save expense');
 }
+
+export async function openMoreRow(page: Page, title: string): Promise<void> {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title}`));
+}

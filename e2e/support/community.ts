@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Post } from '@/lib/api/types';
 import { createAccount, type TestAccount } from './account';
-import { openDashboard, openTab, pressButton } from './app';
+import { openDashboard, openMoreRow, openTab, pressButton } from './app';
 
 /** Sets the document's title if a page ever interprets it as HTML. */
 export const MARKUP = `<img src=x onerror="document.title='executed'">`;
@@ -18,10 +18,13 @@ export async function addReports(post: Post, reportCount: number): Promise<void>
   }
 }
 
-export async function openMoreRow(page: Page, account: TestAccount, name: RegExp): Promise<void> {
+export async function launchAtMoreRow(
+  page: Page,
+  account: TestAccount,
+  title: string,
+): Promise<void> {
   await openDashboard(page, account);
-  await openTab(page, 'More');
-  await pressButton(page, name);
+  await openMoreRow(page, title);
 }
 
 export async function openAdvisor(page: Page, account: TestAccount): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, openMoreRow } from './media';
+import { openMoreRow } from './app';
+import { chooseFiles } from './media';
 import type { SharedFile } from './sharedFiles';
 
 /** Answers the Import screen's picker with a file, or with the server fixture of that name. */

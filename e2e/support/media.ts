@@ -1,14 +1,9 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import type { TestAccount } from './account';
-import { openTab, pressButton } from './app';
+import { pressButton } from './app';
 
 export const getDemoFilePath = (name: string): string => `server/dev/demo/files/${name}`;
-
-export async function openMoreRow(page: Page, title: string): Promise<void> {
-  await openTab(page, 'More');
-  await pressButton(page, new RegExp(`^${title}`));
-}
 
 /** Answers the picker that a row of the open "add a file" sheet launches. */
 export async function chooseFiles(
