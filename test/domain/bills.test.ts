@@ -5,10 +5,10 @@ import {
   type BillFormValues,
 } from '@/domain/bills/billForm';
 import { maskAccountNumber } from '@/domain/bills/labels';
-import { buildPayment } from '@/domain/bills/payment';
+import { buildPayment, findRecordedExpense } from '@/domain/bills/payment';
 import { listDueBills, listUnpaidOccurrences, sumBillsByCurrency } from '@/domain/bills/schedule';
-import type { RecurringBill } from '@/lib/api/types';
-import { buildBill, buildProperty, TODAY } from '@test/support/builders';
+import type { RecurringBill, Transaction } from '@/lib/api/types';
+import { buildBill, buildProperty, buildTransaction, TODAY } from '@test/support/builders';
 import { indexById } from '@test/support/reportContext';
 
 const property = buildProperty({ autoPostMonthly: true });
@@ -112,4 +112,38 @@ it.each([
   ['4821', '••••'],
 ])('masks the account number %s', (accountNumber, expected) => {
   expect(maskAccountNumber(accountNumber)).toBe(expected);
+});
+
+describe('findRecordedExpense', () => {
+  function isFound(fields: Partial<Transaction>) {
+    const defaults = {
+      source: 'import',
+      date: '2027-01-04',
+      category: 'rates',
+      amount: '1840.00',
+    } as const;
+    const expense = buildTransaction(property, { ...defaults, ...fields });
+    const transactionsByMonth = new Map([[expense.date.slice(0, 7), [expense]]]);
+    return (
+      findRecordedExpense(getDueBill({ nextDue: '2027-01-05' }), transactionsByMonth) === expense
+    );
+  }
+
+  it.each<Partial<Transaction>>([
+    { source: 'manual' },
+    { date: '2026-12-26' },
+    { category: 'other_expense', note: 'DEBIT ORDER CITY RATES 4471' },
+  ])('finds an expense with %j', (fields) => {
+    expect(isFound(fields)).toBe(true);
+  });
+
+  it.each<Partial<Transaction>>([
+    { source: 'bill' },
+    { date: '2026-12-25' },
+    { category: 'repairs' },
+    { amount: '1840.01' },
+    { propertyId: buildProperty().id },
+  ])('ignores an expense with %j', (fields) => {
+    expect(isFound(fields)).toBe(false);
+  });
 });

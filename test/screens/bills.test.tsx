@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { AppState } from 'react-native';
+import type { Transaction } from '@/lib/api/types';
 import type { UnlockResult } from '@/lib/services/deviceUnlock';
-import { buildBill, buildOwner, buildProperty } from '@test/support/builders';
+import { buildBill, buildOwner, buildProperty, buildTransaction } from '@test/support/builders';
 import { MemoryServer } from '@test/support/memoryServer';
 import {
   createSharingMock,
@@ -16,14 +17,24 @@ import {
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const ACCOUNT_NUMBER = '62001234821';
+const IMPORTED_EXPENSE = {
+  source: 'import',
+  date: '2027-01-04',
+  category: 'rates',
+  amount: '1840.00',
+} as const;
 
-async function openBills(unlockResult: UnlockResult = 'unlocked') {
+async function openBills(
+  unlockResult: UnlockResult = 'unlocked',
+  expenses: Partial<Transaction>[] = [],
+) {
   const owner = buildOwner();
   const property = buildProperty({ ownerId: owner.id });
   const server = new MemoryServer({
     owners: [owner],
     properties: [property],
     recurringBills: [buildBill(property, { accountNumber: ACCOUNT_NUMBER })],
+    transactions: expenses.map((fields) => buildTransaction(property, fields)),
   });
   const sharing = createSharingMock();
   await renderApp(server, { sharing, deviceUnlock: { requestUnlock: async () => unlockResult } });
@@ -44,6 +55,21 @@ it('makes the bill due again on Undo', async () => {
   expect(screen.queryByText('3 days late')).toBeNull();
   await pressButton('Undo');
   expect(screen.getByText('3 days late')).toBeOnTheScreen();
+});
+
+it('counts an imported payment once after Mark paid', async () => {
+  const { server } = await openBills('unlocked', [IMPORTED_EXPENSE]);
+  await pressButton(/^Mark paid/);
+  expect(server.listRecords('transactions')).toMatchObject([
+    { ...IMPORTED_EXPENSE, source: 'bill' },
+  ]);
+});
+
+it('restores the imported payment on Undo', async () => {
+  const { server } = await openBills('unlocked', [IMPORTED_EXPENSE]);
+  await pressButton(/^Mark paid/);
+  await pressButton('Undo');
+  expect(server.listRecords('transactions')).toMatchObject([IMPORTED_EXPENSE]);
 });
 
 it('copies a field after unlocking', async () => {

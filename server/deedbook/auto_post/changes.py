@@ -41,7 +41,8 @@ def list_transaction_months(writer: AccountWriter) -> set[tuple[UUID | None, dat
     for change in writer.list_changes(Transaction):
         row = change.row
         is_restored = change.has_changed("deleted_at") and row.deleted_at is None
-        if row.source in ("bill", "booking") or (row.source == "auto_monthly" and is_restored):
+        can_replace_estimate = row.source in ("bill", "booking", "import")
+        if can_replace_estimate or (row.source == "auto_monthly" and is_restored):
             previous_property_id = change.previous_values.get("property_id", row.property_id)
             previous_date = change.previous_values.get("date", row.date)
             property_months.add((previous_property_id, previous_date.replace(day=1)))

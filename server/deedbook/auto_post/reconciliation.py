@@ -20,6 +20,8 @@ from deedbook.sync.writer import AccountWriter
 from deedbook.transactions.models import Transaction, TransactionKind
 
 CATEGORIES: dict[TransactionKind, str] = {"income": "rent", "expense": "running_costs"}
+# The categories that a property's monthly costs estimate.
+REGULAR_COST_CATEGORIES = ("levies", "rates", "insurance", "utilities", "agent_fees")
 
 # Keyed by (property id, month start, kind).
 ActualTotals = defaultdict[tuple[UUID | None, date, TransactionKind], Decimal]
@@ -49,7 +51,7 @@ def derive_transaction_id(estimate: MonthlyEstimate, kind: TransactionKind) -> U
 
 
 def sum_actual_amounts(writer: AccountWriter, estimates: Sequence[MonthlyEstimate]) -> ActualTotals:
-    """Sums booking income, and payments of the bills that are part of the monthly costs."""
+    """Sums booking income, and the bill payments and imported rows within the monthly costs."""
     is_included_bill = exists().where(
         RecurringBill.user_id == Transaction.user_id,
         RecurringBill.id == Transaction.source_ref,
@@ -57,7 +59,10 @@ def sum_actual_amounts(writer: AccountWriter, estimates: Sequence[MonthlyEstimat
         (RecurringBill.frequency == "monthly") | (Transaction.date <= RecurringBill.monthly_until),
         RecurringBill.monthly_since.is_(None) | (Transaction.date >= RecurringBill.monthly_since),
     )
-    is_payment = (Transaction.source == "bill") & (Transaction.kind == "expense") & is_included_bill
+    is_payment = (Transaction.kind == "expense") & (
+        ((Transaction.source == "bill") & is_included_bill)
+        | ((Transaction.source == "import") & Transaction.category.in_(REGULAR_COST_CATEGORIES))
+    )
     is_booking_income = (Transaction.source == "booking") & (Transaction.kind == "income")
     month_starts = [estimate.month_start for estimate in estimates]
 

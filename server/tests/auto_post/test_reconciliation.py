@@ -16,7 +16,7 @@ from tests.auto_post.support import (
     run_auto_post,
 )
 from tests.recurring_bills.support import create_bill, pay_bill
-from tests.support import delete_record, update_record
+from tests.support import create_transaction, delete_record, update_record
 
 REDUCED_COSTS = ("2027-02-01", "expense", "2800.00")
 
@@ -136,6 +136,34 @@ def test_undo_restores_a_cost_row_less_the_payments_since(client, bill):
     update_record(client, "transactions", cost_row)
 
     assert REDUCED_COSTS in list_posted_amounts(client)
+
+
+def import_expense(client, property_record, category):
+    fields = {"date": "2027-02-03", "kind": "expense", "amount": "1200", "category": category}
+    return create_transaction(
+        client, property_record, source="import", sourceRef=str(uuid4()), **fields
+    )
+
+
+@pytest.mark.parametrize(
+    ("category", "expected"), [("levies", REDUCED_COSTS), ("repairs", FEBRUARY_COSTS)]
+)
+def test_only_imported_regular_cost_reduces_the_cost_row(
+    client, property_record, category, expected
+):
+    run_auto_post(client)
+
+    import_expense(client, property_record, category)
+
+    assert expected in list_posted_amounts(client)
+
+
+def test_undone_import_restores_the_cost_row(client, property_record):
+    run_auto_post(client)
+
+    delete_record(client, "transactions", import_expense(client, property_record, "levies"))
+
+    assert FEBRUARY_COSTS in list_posted_amounts(client)
 
 
 def test_edited_cost_row_is_not_recomputed(client, bill):

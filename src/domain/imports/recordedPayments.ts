@@ -1,4 +1,5 @@
 // The money that the books already count, which a statement's rows must not count again.
+import { PAYMENT_TOLERANCE_DAYS } from '@/domain/bills/payment';
 import { formatStayDates, PLATFORM_LABELS } from '@/domain/bookings/labels';
 import { addMonths, getMonthRange, getMonth, type IsoDate } from '@/domain/dates/calendar';
 import { formatDayAndMonth, getMonthName } from '@/domain/dates/formatDate';
@@ -25,7 +26,7 @@ type DayRange = [first: number, last: number];
 /** The days, counted from a record's date, on which a bank can show its payment. */
 const DAY_RANGES: Record<Transaction['source'], DayRange> = {
   auto_monthly: [-7, 30],
-  bill: [-10, 10],
+  bill: [-PAYMENT_TOLERANCE_DAYS, PAYMENT_TOLERANCE_DAYS],
   booking: [0, 0],
   import: [0, 0],
   manual: [-4, 4],

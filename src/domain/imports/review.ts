@@ -1,4 +1,3 @@
-import { getMonth } from '@/domain/dates/calendar';
 import type { Draft, ImportPreview, TransactionKind } from '@/lib/api/types';
 import { getItemKind, isCurrencyCompatible, toAssignment } from './items';
 import { reviewPayouts } from './payoutReview';
@@ -6,9 +5,6 @@ import { reviewProperties } from './propertyReview';
 import { reviewStatement } from './statementReview';
 import { matchStays } from './stayMatching';
 import type { ImportContext, ImportItem, ImportReview } from './types';
-
-// The categories that a property's monthly costs usually estimate.
-const MONTHLY_COST_CATEGORIES = ['levies', 'rates', 'insurance', 'utilities', 'agent_fees'];
 
 export type ItemChange =
   | { isSelected: boolean }
@@ -52,21 +48,4 @@ export function changeItems(
   );
   if (movedIndexes.length === 0) return changedItems;
   return matchStays(changedItems, new Set(movedIndexes), context);
-}
-
-/** The returned function is true for a regular cost in a month whose costs were auto-posted. */
-export function createPostedCostMatcher({
-  transactionsByMonth,
-}: ImportContext): (item: ImportItem) => boolean {
-  const postedKeys = new Set(
-    [...transactionsByMonth].flatMap(([month, transactions]) =>
-      transactions
-        .filter(({ source, kind }) => source === 'auto_monthly' && kind === 'expense')
-        .map(({ propertyId }) => month + propertyId),
-    ),
-  );
-  return (item) =>
-    item.type === 'transaction' &&
-    MONTHLY_COST_CATEGORIES.includes(item.category) &&
-    postedKeys.has(getMonth(item.date) + item.propertyId);
 }

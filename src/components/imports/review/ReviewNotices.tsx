@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { isUnreadable } from '@/domain/imports/labels';
-import { createPostedCostMatcher } from '@/domain/imports/review';
 import { formatCount, joinWithAnd } from '@/domain/text';
 import type { ReviewState } from '@/hooks/imports/useImportReview';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -21,11 +20,9 @@ interface ReviewNoticesProps {
 }
 
 export function ReviewNotices({ state, onOpenColumns }: ReviewNoticesProps) {
-  const { preview, review, context, readyItems, assignees } = state;
+  const { preview, review } = state;
   const { rows, skipped, unreadColumnNames } = preview;
   const skippedSheet = useDisclosure();
-  const isPostedCost = useMemo(() => createPostedCostMatcher(context), [context]);
-  const postedCost = useMemo(() => readyItems.find(isPostedCost), [isPostedCost, readyItems]);
   const unreadableCount = useMemo(() => skipped.filter(isUnreadable).length, [skipped]);
   const isAllIncome = useMemo(
     () => rows.length > 1 && rows.every(({ amount }) => Number(amount) > 0),
@@ -57,12 +54,6 @@ export function ReviewNotices({ state, onOpenColumns }: ReviewNoticesProps) {
         <Notice tone="accent" message={`Columns not imported: ${joinNames(unreadColumnNames)}.`} />
       )}
       {newNames.length > 0 && <Notice message={`This also adds ${joinNames(newNames)}.`} />}
-      {postedCost && (
-        <Notice
-          tone="accent"
-          message={`${assignees.getName(postedCost)} posts its monthly costs automatically. Untick the rows that those already cover.`}
-        />
-      )}
       {skippedSheet.isOpen && <SkippedLinesSheet lines={skipped} onClose={skippedSheet.close} />}
     </>
   );
