@@ -16,6 +16,8 @@ from deedbook.sync.events import RevisionBroadcaster
 
 API_TITLE = "Deedbook API"
 API_VERSION = "1.0.0"
+# Compressing a response that fits one packet saves no time.
+PACKET_BYTES = 1400
 UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, DOWNLOAD_MEDIA_TYPE)
 
 
@@ -35,7 +37,12 @@ def create_app(services: Services) -> FastAPI:
     )
     app.state.services = services
     app.state.broadcaster = broadcaster
-    app.add_middleware(GZipMiddleware, compresslevel=3, exclude_content_types=UNCOMPRESSED_TYPES)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=PACKET_BYTES,
+        compresslevel=3,
+        exclude_content_types=UNCOMPRESSED_TYPES,
+    )
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     app.include_router(api_router)

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -14,6 +14,7 @@ from deedbook.services import Services
 from deedbook.sync.cursor import read_epoch
 
 DEFAULT_DISPLAY_NAME = "Investor"
+ACCOUNT_QUERY = select(Account).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 def upsert_account(session: Session, identity: Identity, services: Services) -> Account:
@@ -40,8 +41,7 @@ def authenticate_token(access_token: str, services: Services) -> Account:
     """Returns a detached snapshot of the token's account. Use lock_account to change it."""
     session_id = decode_token(access_token, "access", services.settings).session_id
     with services.database.begin() as session:
-        query = select(Account).join(AuthSession).where(AuthSession.id == session_id)
-        account = session.scalar(query)
+        account = session.scalar(ACCOUNT_QUERY, {"session_id": session_id})
     if account is None:
         raise UnauthorizedError("The access token is revoked")
     return account

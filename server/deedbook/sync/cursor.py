@@ -10,6 +10,7 @@ from deedbook.sync.models import SyncEpoch
 
 INITIAL_CURSOR = "0"
 CURSOR_PATTERN = r"^(0|[0-9a-f]{32}\.[0-9]{1,18})$"
+EPOCH_QUERY = select(SyncEpoch.id)
 
 
 def format_cursor(epoch: UUID, revision: int) -> str:
@@ -27,7 +28,7 @@ def parse_cursor(cursor: str, epoch: UUID, account_revision: int) -> int:
 
 
 def read_epoch(session: Session) -> UUID:
-    return session.scalars(select(SyncEpoch.id)).one()
+    return session.scalars(EPOCH_QUERY).one()
 
 
 def advance_epoch(session: Session) -> None:

@@ -7,20 +7,21 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import URL, func, select
+from sqlalchemy import URL, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from deedbook.accounts.models import Account
 
 CHANNEL = "account_revisions"
 RECONNECT_DELAY_SECONDS = 1
+NOTIFY_QUERY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 logger = logging.getLogger(__name__)
 
 
 def publish_revision(session: Session, account: Account) -> None:
     """PostgreSQL delivers the notification when session commits."""
-    session.execute(select(func.pg_notify(CHANNEL, f"{account.id} {account.revision}")))
+    session.execute(NOTIFY_QUERY, {"payload": f"{account.id} {account.revision}"})
 
 
 def publish_profile_change(session: Session, locked_account: Account) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
+    FromClause,
     Numeric,
     Text,
     Uuid,
@@ -26,7 +27,6 @@ from deedbook.accounts.service import build_profile
 from deedbook.schemas import ApiModel
 from deedbook.services import Services
 from deedbook.sync.cursor import format_cursor, parse_cursor, read_epoch
-from deedbook.sync.models import SyncedRow
 from deedbook.sync.registry import COLLECTIONS
 
 PAGE_SIZE = 5000
@@ -89,13 +89,17 @@ def read_changes(
 def build_summary_query() -> Executable:
     """Selects the row count and last revision of each collection within the next page."""
     revision_queries = [
-        select(literal(name).label("name"), collection.model.revision)
-        .where(build_range_condition(collection.model))
-        .order_by(collection.model.revision)
-        .limit(bindparam("limit"))
+        select(literal(name).label("name"), collection.model.user_id, collection.model.revision)
         for name, collection in COLLECTIONS.items()
     ]
-    page = union_all(*revision_queries).order_by("revision").limit(bindparam("limit")).subquery()
+    rows = union_all(*revision_queries).subquery()
+    page = (
+        select(rows)
+        .where(build_range_condition(rows))
+        .order_by(rows.c.revision)
+        .limit(bindparam("limit"))
+        .subquery()
+    )
     return select(
         page.c.name,
         func.count().label("row_count"),
@@ -111,7 +115,7 @@ def build_records_query(collection_name: str) -> Executable:
         select_json_value(getattr(model, name)).label(field.alias)
         for name, field in collection.record_schema.model_fields.items()
     ]
-    return select(*columns).where(build_range_condition(model)).order_by(model.revision)
+    return select(*columns).where(build_range_condition(model.__table__)).order_by(model.revision)
 
 
 def select_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -119,9 +123,9 @@ def select_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
     return column.cast(Text) if isinstance(column.type, Uuid | Numeric | Date) else column
 
 
-def build_range_condition(model: type[SyncedRow]) -> ColumnElement[bool]:
+def build_range_condition(rows: FromClause) -> ColumnElement[bool]:
     return (
-        (model.user_id == bindparam("account_id"))
-        & (model.revision > bindparam("since"))
-        & (model.revision <= bindparam("until"))
+        (rows.c.user_id == bindparam("account_id"))
+        & (rows.c.revision > bindparam("since"))
+        & (rows.c.revision <= bindparam("until"))
     )

@@ -1,10 +1,11 @@
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from typing import Any, Generic, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, exists, select
+from sqlalchemy import ColumnElement, Executable, Uuid, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from deedbook.accounts.models import Account
@@ -51,9 +52,9 @@ class AccountWriter:
         missing_ids = {row_id for row_id in row_ids if row_id and (model, row_id) not in self._rows}
         if not missing_ids:
             return
-        # PostgreSQL hashes a list of literals. A prepared plan compares each row with every id.
-        ids = bindparam("ids", list(missing_ids), Uuid(), literal_execute=len(missing_ids) > 1)
-        rows_by_id = {row.id: row for row in self.list_rows(model, model.id.in_(ids))}
+        query = build_lookup_query(model, has_literal_ids=len(missing_ids) > 1)
+        parameters = {"user_id": self.account.id, "ids": list(missing_ids)}
+        rows_by_id = {row.id: row for row in self.session.scalars(query, parameters)}
         for row_id in missing_ids:
             self._rows[model, row_id] = rows_by_id.get(row_id)
 
@@ -92,6 +93,13 @@ class AccountWriter:
     def _assign_revision(self, row: SyncedRow) -> None:
         self.account.revision += 1
         row.revision = self.account.revision
+
+
+@cache
+def build_lookup_query(model: type[SyncedRow], *, has_literal_ids: bool) -> Executable:
+    """PostgreSQL hashes a list of literals. A prepared plan compares each row with every id."""
+    ids = bindparam("ids", type_=Uuid(), expanding=True, literal_execute=has_literal_ids)
+    return select(model).where(model.user_id == bindparam("user_id"), model.id.in_(ids))
 
 
 def get_changed_values(row: SyncedRow, values: Mapping[str, Any]) -> dict[str, Any]:
