@@ -54,15 +54,15 @@ export class RecordStorage {
       this.unwrittenEntries.push({ collection, records });
   }
 
-  /** state must include every tracked change. */
-  async writeChanges(state: Record<CollectionName, Partitions>): Promise<void> {
+  isJournalFull(): boolean {
     const entries = [...this.journal.values(), ...this.unwrittenEntries];
-    if (
+    return (
       entries.length > MAX_JOURNAL_KEY_COUNT ||
       sumBy(entries, ({ records }) => records.length) > MAX_JOURNAL_RECORD_COUNT
-    ) {
-      return this.compactJournal(state);
-    }
+    );
+  }
+
+  async appendChanges(): Promise<void> {
     while (this.unwrittenEntries.length > 0) {
       const key = this.getNextJournalKey();
       const [entry] = this.unwrittenEntries;
@@ -73,6 +73,8 @@ export class RecordStorage {
   }
 
   /**
+   * state must include every tracked change.
+   *
    * After a crash in here, replaying the journal can revert a record to its version at the stored
    * cursor, and the next pull updates it again. Keys are removed oldest first, so that no older
    * version can result.

@@ -16,7 +16,8 @@ async function persistOutcomes(replica: Replica, outcomes: EntryOutcome[]): Prom
   if (isRecordEntry(entry)) {
     replica.applyChanges({ [entry.collection]: outcomes.flatMap(({ record }) => record ?? []) });
   }
-  await replica.persistState();
+  // The pull that follows compacts the journal once, however many batches were sent.
+  await replica.persistState({ canCompact: false });
 }
 
 /** A rejected entry is kept only if this phone has queued no later write to the same record. */

@@ -98,13 +98,16 @@ export class Replica {
   }
 
   /** The cursor is written last, so after a crash the next pull repeats what was not written. */
-  async persistState(): Promise<void> {
+  async persistState({ canCompact = true } = {}): Promise<void> {
     const { profile, lastSyncedAtMs } = this.store.getState().sync;
     const checkpoint: Checkpoint = { cursor: this.cursor, profile, lastSyncedAtMs };
 
     await this.storage.writeValues([[LATEST_TIMESTAMP_KEY, this.writeClock.latestMs]]);
-    if (this.needsCompaction) await this.recordStorage.compactJournal(this.getConfirmed());
-    else await this.recordStorage.writeChanges(this.getConfirmed());
+    if (this.needsCompaction || (canCompact && this.recordStorage.isJournalFull())) {
+      await this.recordStorage.compactJournal(this.getConfirmed());
+    } else {
+      await this.recordStorage.appendChanges();
+    }
     this.needsCompaction = false;
     await this.storage.writeValues([[CHECKPOINT_KEY, checkpoint]]);
   }
