@@ -23,17 +23,17 @@ class ServerProcess:
 
 def start_server(settings, log_path):
     """The socket already listens, so a request waits until the process has started."""
+    variables = {
+        "DATABASE_URL": settings.database_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SCHEDULER_ENABLED": "false",
+        "PYTHONUNBUFFERED": "1",
+    }
     with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
         process = subprocess.Popen(
-            [
-                sys.executable,
-                "-m",
-                "tests.cluster.server",
-                str(listener.fileno()),
-                settings.media_directory,
-            ],
+            [sys.executable, "-m", "tests.cluster.server", str(listener.fileno())],
             cwd=SERVER_DIRECTORY,
-            env=os.environ | {"DATABASE_URL": settings.database_url, "PYTHONUNBUFFERED": "1"},
+            env=os.environ | variables,
             pass_fds=[listener.fileno()],
             stdout=log_file,
             stderr=log_file,
