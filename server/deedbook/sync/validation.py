@@ -1,6 +1,8 @@
 """The checks that apply to a write of any collection."""
 
 from collections.abc import Iterable, Mapping
+from datetime import date
+from functools import cache
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
@@ -24,10 +26,15 @@ def validate_references(
             raise InvalidFieldError(reference.column_name, "missing_reference", message)
 
 
+@cache
+def calculate_max_date(today: date) -> date:
+    return today + relativedelta(years=1)
+
+
 def validate_date_limit(
     writer: AccountWriter, column_names: Iterable[str], values: Mapping[str, Any]
 ) -> None:
-    max_date = writer.today + relativedelta(years=1)
+    max_date = calculate_max_date(writer.today)
     for column_name in column_names:
         value = values.get(column_name)
         if value and value > max_date:
