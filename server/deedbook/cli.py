@@ -13,7 +13,8 @@ from deedbook.accounts.models import Account
 from deedbook.app import API_TITLE, API_VERSION
 from deedbook.articles.starter_library import load_starter_library
 from deedbook.clock import SystemClock
-from deedbook.database import connect_database, migrate_database
+from deedbook.database import connect_database
+from deedbook.migrate import migrate_database
 from deedbook.routes import api_router
 from deedbook.sync.cursor import advance_epoch
 

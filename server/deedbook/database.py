@@ -2,8 +2,6 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any, ClassVar, Literal
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import DateTime, Engine, MetaData, Numeric, Text, create_engine, make_url
 from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlalchemy.orm import DeclarativeBase
@@ -44,11 +42,3 @@ def connect_database(database_url: str) -> Engine:
         cause = str(error.orig).splitlines()[0]
         raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL: {cause}") from None
     return engine
-
-
-def migrate_database(engine: Engine) -> None:
-    config = Config()
-    config.set_main_option("script_location", "deedbook:migrations")
-    with engine.begin() as connection:
-        config.attributes["connection"] = connection
-        command.upgrade(config, "head")

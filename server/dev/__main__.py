@@ -11,7 +11,8 @@ from typing import Annotated
 import typer
 import uvicorn
 
-from deedbook.database import connect_database, migrate_database
+from deedbook.database import connect_database
+from deedbook.migrate import migrate_database
 from dev.databases import create_database, create_scratch_database, get_database_url
 from dev.demo.seed import seed_demo_accounts
 from dev.services import create_dev_services

@@ -1,7 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from deedbook.database import Base, connect_database, migrate_database
+from deedbook.database import Base, connect_database
+from deedbook.migrate import migrate_database
 from deedbook.sync.models import SyncEpoch
 from dev.app import create_dev_app
 from dev.databases import create_scratch_database
