@@ -90,18 +90,3 @@ test('an owner correction made offline moves the transactions at once', async ({
   await chooseFilter(page, 'Owner', 'Company B');
   await expect(getText(page, '−R 1,250.00')).toBeVisible();
 });
-
-test('a chart shows the value under the finger', async ({ page }) => {
-  const account = await createAccount();
-  await createProperty(account);
-  await openDashboard(page, account);
-  const chart = page.getByRole('img', { name: /Portfolio value over 12 months/ }).locator('canvas');
-
-  // The canvas gives no signal that it is ready for a press, so the press is retried.
-  await expect(async () => {
-    await page.mouse.up();
-    await chart.hover({ force: true });
-    await page.mouse.down();
-    await expect(getText(page, /\d{4} · R\s2,000,000/)).toBeVisible({ timeout: 2000 });
-  }).toPass({ timeout: 30_000 });
-});

@@ -1,5 +1,5 @@
 import { Circle, DashPathEffect } from '@shopify/react-native-skia';
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { Area, AreaRange, CartesianChart, Line, useChartPressState } from 'victory-native';
 import type { ColorToken } from '@/constants/theme';
 import { calculateAxisTicks, normalizeToAxis, spaceEvenly } from '@/domain/charts/axis';
@@ -35,6 +35,22 @@ interface LineChartProps {
   isOnSummary?: boolean;
 }
 
+function buildPlot({
+  xValues,
+  series,
+  includesZero,
+}: Pick<LineChartProps, 'xValues' | 'series' | 'includesZero'>) {
+  const plottedCents = series.flatMap(({ valuesCents }) => valuesCents);
+  const yTicksCents = calculateAxisTicks(includesZero ? [0, ...plottedCents] : plottedCents);
+  const data = xValues.map((x, index) => {
+    const [first, second = first, third = first] = series.map(({ valuesCents }) =>
+      index < valuesCents.length ? normalizeToAxis(valuesCents[index], yTicksCents) : null,
+    );
+    return { x, first, second, third };
+  });
+  return { data, yTicksCents };
+}
+
 export function LineChart({
   xValues,
   series,
@@ -51,14 +67,11 @@ export function LineChart({
   const pressedIndex = usePressedIndex(state, xValues.length);
 
   const lastIndex = xValues.length - 1;
-  const plottedCents = series.flatMap(({ valuesCents }) => valuesCents);
-  const yTicksCents = calculateAxisTicks(includesZero ? [0, ...plottedCents] : plottedCents);
-  const data = xValues.map((x, index) => {
-    const [first, second = first, third = first] = series.map(({ valuesCents }) =>
-      index < valuesCents.length ? normalizeToAxis(valuesCents[index], yTicksCents) : null,
-    );
-    return { x, first, second, third };
-  });
+  // CartesianChart ends a press when data changes identity, and a press renders this component.
+  const { data, yTicksCents } = useMemo(
+    () => buildPlot({ xValues, series, includesZero }),
+    [includesZero, series, xValues],
+  );
 
   return (
     <ChartFrame

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { BarGroup, CartesianChart, useChartPressState } from 'victory-native';
 import { calculateAxisTicks, normalizeToAxis } from '@/domain/charts/axis';
 import { usePressedIndex } from '@/hooks/charts/usePressedIndex';
@@ -18,11 +19,7 @@ interface PairedBarChartProps {
   formatTooltip: (index: number) => string;
 }
 
-export function PairedBarChart({ description, pairs, formatTooltip }: PairedBarChartProps) {
-  const { palette } = useTheme();
-  const { state } = useChartPressState({ x: 0, y: { first: 0, second: 0 } });
-  const pressedIndex = usePressedIndex(state, pairs.length);
-
+function buildPlot(pairs: BarPair[]) {
   const yTicksCents = calculateAxisTicks([
     0,
     ...pairs.flatMap((pair) => [pair.firstCents, pair.secondCents]),
@@ -32,6 +29,16 @@ export function PairedBarChart({ description, pairs, formatTooltip }: PairedBarC
     first: normalizeToAxis(pair.firstCents, yTicksCents),
     second: normalizeToAxis(pair.secondCents, yTicksCents),
   }));
+  return { data, yTicksCents };
+}
+
+export function PairedBarChart({ description, pairs, formatTooltip }: PairedBarChartProps) {
+  const { palette } = useTheme();
+  const { state } = useChartPressState({ x: 0, y: { first: 0, second: 0 } });
+  const pressedIndex = usePressedIndex(state, pairs.length);
+
+  // CartesianChart ends a press when data changes identity, and a press renders this component.
+  const { data, yTicksCents } = useMemo(() => buildPlot(pairs), [pairs]);
 
   return (
     <ChartFrame
